@@ -1,0 +1,82 @@
+import { AUTH_ERRORS, loginInputSchema, passwordInputSchema } from "../../common/auth.js";
+import { ApiError, ERRORS } from "../../common/errors.js";
+import { createFieldError, parseInput } from "../../common/validation.js";
+import { findCurrentUser } from "../people/queries.js";
+import { clearSessionCookie, setSessionCookie } from "./authentication.js";
+import { verifyWithLockout } from "./lockout.js";
+import { hashPassword, requireStrongPassword, verifyPassword } from "./passwords.js";
+import {
+  deleteExpiredAuthRows,
+  findCredentialsById,
+  findCredentialsByUsername,
+  recordSignIn,
+  replacePassword,
+} from "./queries.js";
+import { createSession, endSession, endUserSessions } from "./sessions.js";
+
+export function registerPublicAuth(app, { database }) {
+  app.post("/auth/login", async (request, response) => {
+    const { username, password, keepSignedIn } = parseInput(loginInputSchema, request.body);
+    const credentials = await findCredentialsByUsername(database, username);
+    const isCorrect = await verifyWithLockout(database, username, () =>
+      verifyPassword(credentials?.passwordHash, password),
+    );
+    if (!isCorrect) throw new ApiError(AUTH_ERRORS.invalid_credentials);
+    if (credentials.isPasswordExpired) throw new ApiError(AUTH_ERRORS.temporary_password_expired);
+
+    const token = await database.runTransaction(async (transaction) => {
+      if (!(await recordSignIn(transaction, credentials))) {
+        throw new ApiError(AUTH_ERRORS.invalid_credentials);
+      }
+      const userAgent = request.get("User-Agent");
+      return createSession(transaction, { userId: credentials.id, keepSignedIn, userAgent });
+    });
+    setSessionCookie(response, { token, keepSignedIn });
+    response.json({ token, keepSignedIn, user: await findCurrentUser(database, credentials.id) });
+  });
+}
+
+export function registerAuth(app, { database, jobs, realtime }) {
+  jobs.register("auth.cleanup", () => deleteExpiredAuthRows(database), { cron: "10 3 * * *" });
+
+  app.get("/auth/session", async (request, response) => {
+    const session = { token: request.token, keepSignedIn: request.user.keepSignedIn };
+    setSessionCookie(response, session);
+    response.json({ ...session, user: await findCurrentUser(database, request.user.id) });
+  });
+
+  app.post("/auth/password", async (request, response) => {
+    const { currentPassword, newPassword } = parseInput(passwordInputSchema, request.body);
+    const { id: userId, sessionId } = request.user;
+    const credentials = await findCredentialsById(database, userId);
+    if (!credentials) throw new ApiError(ERRORS.not_signed_in);
+    // Counted per session: a colleague who locks the username must not block a password change.
+    const isCorrect = await verifyWithLockout(database, ` session ${sessionId}`, () =>
+      verifyPassword(credentials.passwordHash, currentPassword),
+    );
+    if (!isCorrect) {
+      // Not 401, which would sign the user out.
+      throw createFieldError("currentPassword", {
+        code: "password_incorrect",
+        message: "The current password is incorrect",
+      });
+    }
+    requireStrongPassword({ newPassword, currentPassword, username: credentials.username });
+
+    const passwordHash = await hashPassword(newPassword);
+    await database.runTransaction(async (transaction) => {
+      if (!(await replacePassword(transaction, credentials, passwordHash))) {
+        throw new ApiError(ERRORS.not_signed_in);
+      }
+      await endUserSessions(transaction, realtime, { userIds: [userId], keptSessionId: sessionId });
+    });
+    response.json(await findCurrentUser(database, userId));
+  });
+
+  app.post("/auth/logout", async (request, response) => {
+    const { id: userId, sessionId } = request.user;
+    await endSession(database, realtime, { userId, sessionId });
+    clearSessionCookie(response);
+    response.sendStatus(204);
+  });
+}

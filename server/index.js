@@ -1,0 +1,23 @@
+import { runCommand } from "./lib/errors.js";
+import { createLogger } from "./lib/logger.js";
+import { readSettings } from "./lib/settings.js";
+import { serveWebBuild } from "./lib/webApp.js";
+import { startServer } from "./start.js";
+
+await runCommand(async () => {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+  const server = await startServer({
+    settings,
+    logger,
+    mountWebApp: (app) => serveWebBuild(app, settings.webDirectory),
+  });
+  logger.info({ host: settings.host, port: server.port }, "Listening");
+
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(signal, async () => {
+      await server.stop();
+      process.exit(0);
+    });
+  }
+});

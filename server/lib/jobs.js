@@ -1,0 +1,61 @@
+import PgBoss from "pg-boss";
+
+const QUEUE_SETUP_LOCK_ID = 7_001;
+const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 2, retryBackoff: true };
+
+/** The durable job queue. A job can run again after a crash, so handlers must be idempotent. */
+export function createJobs(database, logger) {
+  const boss = new PgBoss({ db: { executeSql: database.queryRaw } });
+  const definitions = new Map();
+  const workerIds = new Map();
+  boss.on("error", (error) => logger.warn({ err: error }, "Job queue error"));
+
+  function wakeWorker(name) {
+    if (workerIds.has(name)) boss.notifyWorker(workerIds.get(name));
+  }
+
+  /**
+   * Registers `handler(data)` before `start`. `cron` also runs it on a schedule, in UTC. A run that
+   * exceeds `timeoutSeconds`, or whose process died, is retried.
+   */
+  function register(name, handler, { cron, timeoutSeconds = 300 } = {}) {
+    definitions.set(name, { handler, cron, timeoutSeconds });
+  }
+
+  /** Queues a job as part of `transaction`. `data` holds ids, not content or secrets. */
+  async function enqueue(transaction, name, data, { startAfter } = {}) {
+    if (!definitions.has(name)) throw new Error(`Job "${name}" is not registered`);
+    await boss.send(name, data, { db: { executeSql: transaction.queryRaw }, startAfter });
+    transaction.afterCommit(() => wakeWorker(name));
+  }
+
+  async function runJob(name, job) {
+    try {
+      await definitions.get(name).handler(job.data);
+    } catch (error) {
+      logger.error({ err: error, job: name }, "Job failed");
+      // pg-boss stores the thrown error, whose message may quote content.
+      throw new Error(`Job "${name}" failed`);
+    } finally {
+      // Fetches the next job at once; otherwise a backlog drains at one job per polling interval.
+      wakeWorker(name);
+    }
+  }
+
+  async function start() {
+    // Concurrent createQueue calls deadlock, so processes take turns.
+    await database.runTransaction(async (transaction) => {
+      await transaction.queryRow("SELECT pg_advisory_xact_lock($1)", [QUEUE_SETUP_LOCK_ID]);
+      await boss.start();
+      for (const [name, { cron, timeoutSeconds }] of definitions) {
+        await boss.createQueue(name, { ...RETRY_OPTIONS, expireInSeconds: timeoutSeconds });
+        if (cron) await boss.schedule(name, cron);
+      }
+    });
+    for (const name of definitions.keys()) {
+      workerIds.set(name, await boss.work(name, ([job]) => runJob(name, job)));
+    }
+  }
+
+  return { register, enqueue, start, stop: () => boss.stop({ timeout: 10_000 }) };
+}

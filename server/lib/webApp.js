@@ -1,0 +1,48 @@
+import express from "express";
+import expressStaticGzip from "express-static-gzip";
+import helmet from "helmet";
+
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    scriptSrc: ["'self'"],
+    // react-native-web writes inline styles.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", "blob:", "data:"],
+    mediaSrc: ["'self'", "blob:"],
+    workerSrc: ["'self'", "blob:"],
+    connectSrc: ["'self'", "blob:", "https://notify.bugsnag.com"],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+};
+const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+
+function setCacheHeader(response, filePath) {
+  const isImmutable = CONTENT_HASH.test(filePath);
+  response.setHeader(
+    "Cache-Control",
+    isImmutable ? "public, max-age=31536000, immutable" : "no-cache",
+  );
+}
+
+/** Serves the web build in `webDirectory` under /app/. */
+export function serveWebBuild(app, webDirectory) {
+  const serveFiles = expressStaticGzip(webDirectory, {
+    enableBrotli: true,
+    orderPreference: ["br"],
+    serveStatic: { setHeaders: setCacheHeader },
+  });
+  const router = express.Router();
+  router.use(helmet.contentSecurityPolicy(CONTENT_SECURITY_POLICY), serveFiles);
+  router.get("/{*deepLink}", (request, response, next) => {
+    // A missing script of an earlier release must fail instead of receiving the page.
+    if (/^\/(_expo|assets)\//.test(request.path)) return response.sendStatus(404);
+    response.setHeader("Cache-Control", "no-cache");
+    response.sendFile("index.html", { root: webDirectory }, (error) => error && next(error));
+  });
+  app.use("/app", router);
+}

@@ -1,0 +1,15 @@
+import { createNotification } from "../../notifications/fixtures.js";
+
+export default [
+  { route: "GET /notifications", expected: [401, 200, 200, 200, 200] },
+  { route: "PUT /notifications/read", expected: [401, 204, 204, 204, 204] },
+  {
+    route: "PUT /notifications/:id/read",
+    expected: [401, 404, 204, 404, 404],
+    async prepare({ server, employee }) {
+      await createNotification(server, employee);
+      const [notification] = (await employee.get("/notifications")).body.items;
+      return { path: `/notifications/${notification.id}/read` };
+    },
+  },
+];

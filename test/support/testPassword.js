@@ -1,0 +1,1 @@
+export const TEST_PASSWORD = "forklift-on-ramp-7";
