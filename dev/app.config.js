@@ -1,0 +1,8 @@
+export default {
+  name: "Everyhand",
+  slug: "everyhand",
+  scheme: "everyhand",
+  platforms: ["web"],
+  userInterfaceStyle: "automatic",
+  web: { output: "single" },
+};

@@ -1,0 +1,9 @@
+import { notificationSchema } from "../../common/notifications";
+import { createPageSchema } from "../../common/validation";
+import { sendRequest } from "./client";
+
+const notificationPageSchema = createPageSchema(notificationSchema);
+
+export function fetchNotifications(params) {
+  return sendRequest({ url: "/notifications", params }, notificationPageSchema);
+}

@@ -1,0 +1,16 @@
+:root {
+  color-scheme: light dark;
+}
+
+body {
+  background: rgb(var(--color-background));
+}
+
+body :focus-visible {
+  outline: 2px solid rgb(var(--color-brand));
+  outline-offset: -2px;
+}
+
+body .bg-brand:focus-visible {
+  outline-offset: 2px;
+}

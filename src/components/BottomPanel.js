@@ -1,0 +1,67 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from "@gorhom/bottom-sheet";
+import { cssInterop } from "nativewind";
+import { Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useColors from "../hooks/useColors";
+import SheetHeader from "./SheetHeader";
+import { TextInputContext } from "./TextField";
+
+const TALL_SNAP_POINTS = ["90%"];
+const SHEET_INPUT = { Input: cssInterop(BottomSheetTextInput, { className: "style" }) };
+
+function Backdrop(props) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+export default function BottomPanel({ title, onClose, isTall, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const header = <SheetHeader title={title} onClose={onClose} />;
+  // A Modal keeps the children in their React tree; BottomSheetModal's portal would lose contexts.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <TextInputContext value={SHEET_INPUT}>
+          <BottomSheet
+            accessible={false}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            enableDynamicSizing={!isTall}
+            snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+            topInset={insets.top}
+            keyboardBlurBehavior="restore"
+            backdropComponent={Backdrop}
+            backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 24 }}
+            handleIndicatorStyle={{ backgroundColor: colors.outline }}
+            onClose={onClose}
+          >
+            {isTall ? (
+              <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+                {header}
+                {children}
+              </View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {header}
+                <View className="px-5 pb-5" style={{ marginBottom: insets.bottom }}>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </TextInputContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

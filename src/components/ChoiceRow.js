@@ -1,0 +1,47 @@
+import Check from "lucide-react-native/icons/check";
+import { View } from "react-native";
+import { joinClasses } from "../helpers/classNames";
+import Icon from "./Icon";
+import LabelWithHint from "./LabelWithHint";
+import Touchable from "./Touchable";
+
+export function ChoiceMark({ isChecked, isSquare }) {
+  return (
+    <View
+      className={joinClasses(
+        "h-6 w-6 items-center justify-center border-2",
+        isSquare ? "rounded-md" : "rounded-full",
+        isChecked ? "border-brand bg-brand" : "border-outline",
+      )}
+    >
+      {isChecked && <Icon icon={Check} tone="on-brand" size={16} />}
+    </View>
+  );
+}
+
+/** A labelled tick. `role` is "checkbox" or "radio"; `onChange` receives the opposite of `value`. */
+export default function ChoiceRow({
+  label,
+  hint,
+  value,
+  onChange,
+  role = "checkbox",
+  isSquare,
+  disabled,
+  className,
+}) {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={value}
+      aria-label={label}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={joinClasses("min-h-11 flex-row items-center gap-3 rounded-xl py-1.5", className)}
+    >
+      <ChoiceMark isChecked={value} isSquare={isSquare} />
+      <LabelWithHint label={label} hint={hint} variant="body" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import dayjs from "dayjs";
+import { getCalendars } from "expo-localization";
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { formatDate, getLocale } from "../helpers/format";
+import Button from "./Button";
+import FieldButton from "./FieldButton";
+import Sheet from "./Sheet";
+
+const VALUE_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
+
+function parseValue(mode, value) {
+  if (!value) return new Date();
+  return dayjs(mode === "time" ? `2000-01-01T${value}` : value).toDate();
+}
+
+/** The system's picker for a `mode` of "date" ("YYYY-MM-DD") or "time" ("HH:mm"); null is empty. */
+export default function DateInput({ mode, label, value, onChange, hasError, disabled }) {
+  const { t } = useTranslation();
+  const [spinnerDate, setSpinnerDate] = useState(null);
+  const date = parseValue(mode, value);
+
+  function commitDate(pickedDate) {
+    setSpinnerDate(null);
+    onChange(dayjs(pickedDate).format(VALUE_FORMATS[mode]));
+  }
+
+  function openPicker() {
+    if (Platform.OS === "ios") return setSpinnerDate(date);
+    DateTimePickerAndroid.open({
+      mode,
+      value: date,
+      is24Hour: getCalendars()[0].uses24hourClock ?? true,
+      onValueChange: (event, pickedDate) => commitDate(pickedDate),
+    });
+  }
+
+  return (
+    <>
+      <FieldButton
+        label={label}
+        text={value && formatDate(date, mode)}
+        icon={mode === "time" ? Clock : Calendar}
+        hasError={hasError}
+        disabled={disabled}
+        onPress={openPicker}
+      />
+      {spinnerDate && (
+        <Sheet title={label} onClose={() => setSpinnerDate(null)}>
+          <DateTimePicker
+            mode={mode}
+            display="spinner"
+            locale={getLocale()}
+            value={spinnerDate}
+            style={{ alignSelf: "center" }}
+            onValueChange={(event, pickedDate) => setSpinnerDate(pickedDate)}
+          />
+          <Button label={t("common.done")} onPress={() => commitDate(spinnerDate)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

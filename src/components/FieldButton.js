@@ -1,0 +1,33 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useTranslation } from "react-i18next";
+import { joinClasses } from "../helpers/classNames";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+/** Looks like a text field, and opens a picker. `text` is the current choice. */
+export default function FieldButton({
+  label,
+  text,
+  placeholder,
+  icon = ChevronDown,
+  hasError,
+  ...props
+}) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={text ? `${label}: ${text}` : label}
+      className={joinClasses(
+        "min-h-12 flex-row items-center gap-2 rounded-full border bg-field px-4",
+        hasError ? "border-danger" : "border-border",
+      )}
+      {...props}
+    >
+      <AppText tone={text ? "content" : "muted"} numberOfLines={1} className="flex-1">
+        {text || placeholder || t("common.choose")}
+      </AppText>
+      <Icon icon={icon} tone="muted" size={18} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,14 @@
+import { View } from "react-native";
+import Button from "./Button";
+
+/** The bottom padding that keeps a list's last row clear of a FloatingButton. */
+export const FLOATING_BUTTON_CLEARANCE = 88;
+
+/** A screen's main action, floating at the bottom end of its parent. */
+export default function FloatingButton(props) {
+  return (
+    <View className="absolute bottom-4 end-4 rounded-full shadow-md shadow-scrim/30">
+      <Button {...props} />
+    </View>
+  );
+}

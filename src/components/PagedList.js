@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { isAccessError } from "../api/errors";
+import useIsOnline from "../hooks/useIsOnline";
+import AppText from "./AppText";
+import Button from "./Button";
+import QueryState from "./QueryState";
+import Spinner from "./Spinner";
+
+const getItemId = (item) => item.id;
+
+/** Shown whenever more pages exist, so that a list is never cut short silently. */
+function NextPageState({ query }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <AppText variant="small" tone="muted" align="center">
+        {t("common.moreWhenOnline")}
+      </AppText>
+    );
+  }
+  if (query.isFetching) return <Spinner />;
+  return (
+    <Button variant="text" label={t("common.loadMore")} onPress={() => query.fetchNextPage()} />
+  );
+}
+
+/**
+ * A virtualised list for a `usePagedQuery` result, with endless scroll, pull to refresh and all
+ * states. `items` replaces the query's own, for example to add queued writes. `renderItem(item)`,
+ * `header` and `empty` stand in a column of reading width unless `isFullWidth`. Rows are recycled,
+ * so a row with state of its own needs a `key`.
+ */
+export default function PagedList({
+  query,
+  items = query.data,
+  renderItem,
+  header,
+  empty,
+  isFullWidth,
+  bottomPadding = 16,
+  ...listProps
+}) {
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const columnClasses = isFullWidth ? "w-full" : "w-full max-w-reading self-center";
+  const renderRow = useCallback(
+    ({ item, index }) => <View className={columnClasses}>{renderItem(item, index)}</View>,
+    [columnClasses, renderItem],
+  );
+
+  async function refreshItems() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      data={isAccessError(query.error) ? [] : items}
+      keyExtractor={getItemId}
+      renderItem={renderRow}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing && isOnline}
+      onRefresh={refreshItems}
+      onEndReachedThreshold={1}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      ListHeaderComponent={header ? <View className={columnClasses}>{header}</View> : null}
+      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+      ListFooterComponent={
+        <View className="items-center pt-3" style={{ paddingBottom: bottomPadding }}>
+          {query.hasNextPage && <NextPageState query={query} />}
+        </View>
+      }
+      {...listProps}
+    />
+  );
+}

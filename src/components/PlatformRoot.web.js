@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import "../assets/theme/browser.css";
+import ConfirmDialog from "./ConfirmDialog.web";
+
+export default function PlatformRoot({ children }) {
+  const { i18n } = useTranslation();
+  const language = i18n.language ?? "en";
+  const direction = i18n.dir(language);
+
+  // Dialogs render outside this view, so the document needs the direction as well.
+  useEffect(() => {
+    Object.assign(document.documentElement, { lang: language, dir: direction });
+  }, [language, direction]);
+
+  return (
+    <View dir={direction} className="flex-1">
+      {children}
+      <ConfirmDialog />
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import useColors from "../hooks/useColors";
+
+export default function Spinner({ tone = "brand", size = "small" }) {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator aria-label={t("common.loading")} color={useColors()[tone]} size={size} />
+  );
+}

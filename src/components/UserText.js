@@ -1,0 +1,58 @@
+import { openURL } from "expo-linking";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, Text } from "react-native";
+import { splitLinks } from "../../common/links";
+import { splitMentions } from "../../common/mentions";
+import { getTextDirection } from "../../common/text";
+import AppText from "./AppText";
+
+const NO_MENTIONS = [];
+
+function getLinkProps(url) {
+  if (Platform.OS !== "web") return { onPress: () => openURL(url) };
+  return { href: url, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } };
+}
+
+/** Plain text that someone wrote, in its own direction, with web links and `mentions` marked. */
+export default function UserText({ text, mentions = NO_MENTIONS, linkTone = "brand", ...props }) {
+  const { i18n } = useTranslation();
+  const segments = useMemo(
+    () =>
+      splitLinks(text).flatMap((part) => (part.url ? part : splitMentions(part.text, mentions))),
+    [text, mentions],
+  );
+  const interfaceDirection = i18n.dir();
+  const direction = getTextDirection(text) ?? interfaceDirection;
+
+  function renderSegment(segment, index) {
+    if (segment.url) {
+      return (
+        <Text
+          key={index}
+          role="link"
+          className={`underline text-${linkTone}`}
+          {...getLinkProps(segment.url)}
+        >
+          {segment.text}
+        </Text>
+      );
+    }
+    if (!segment.isMention) return segment.text;
+    return (
+      <Text key={index} className={`font-strong text-${linkTone}`}>
+        {segment.text}
+      </Text>
+    );
+  }
+
+  return (
+    <AppText
+      align={direction === interfaceDirection ? "start" : "end"}
+      style={{ writingDirection: direction }}
+      {...props}
+    >
+      {segments.map(renderSegment)}
+    </AppText>
+  );
+}

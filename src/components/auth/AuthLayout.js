@@ -1,0 +1,36 @@
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AppText from "../AppText";
+import KeyboardArea from "../KeyboardArea";
+import Logo from "../Logo";
+import Landscape from "./Landscape";
+import LanguageButton from "./LanguageButton";
+
+/** The frame of the screens before the tabs: logo, `title`, `hint`, a form and the landscape. */
+export default function AuthLayout({ title, titleVariant = "title", hint, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardArea>
+      <View role="main" className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <View className="items-end px-4 pt-2">
+            <LanguageButton />
+          </View>
+          <View className="w-full max-w-md grow justify-center gap-4 self-center px-6 pb-4">
+            <View className="mb-2 items-center gap-2">
+              <Logo size={72} />
+              <AppText role="heading" variant={titleVariant} align="center">
+                {title}
+              </AppText>
+              <AppText tone="muted" align="center">
+                {hint}
+              </AppText>
+            </View>
+            {children}
+          </View>
+          <Landscape />
+        </ScrollView>
+      </View>
+    </KeyboardArea>
+  );
+}

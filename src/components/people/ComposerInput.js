@@ -1,0 +1,10 @@
+import { TextInput } from "react-native";
+
+/** A multiline input that grows with its text. Phones have no key events to handle. */
+export default function ComposerInput({ onKeyCommand: _onKeyCommand, ...props }) {
+  return <TextInput multiline textAlignVertical="center" {...props} />;
+}
+
+export function moveCaret(input, caretIndex) {
+  input.setSelection(caretIndex, caretIndex);
+}

@@ -1,0 +1,4 @@
+/** Joins the truthy arguments into one `className`. */
+export function joinClasses(...classNames) {
+  return classNames.filter(Boolean).join(" ");
+}

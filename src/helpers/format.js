@@ -1,0 +1,67 @@
+import dayjs from "dayjs";
+import { getBaseLanguage } from "../../common/languages";
+import { getDeviceLanguages, i18n } from "../libs/i18n";
+
+const DATE_FORMATS = {
+  time: { timeStyle: "short" },
+  date: { dateStyle: "medium" },
+  dateTime: { dateStyle: "medium", timeStyle: "short" },
+  dayMonth: { day: "numeric", month: "short" },
+  weekday: { weekday: "short" },
+  weekdayDate: { weekday: "long", day: "numeric", month: "long" },
+  fullDate: { dateStyle: "full" },
+  monthYear: { month: "long", year: "numeric" },
+};
+
+// Creating an Intl formatter costs far more than using one.
+const formattersByKey = new Map();
+
+/** The interface language, with the device's region when the device uses that language. */
+export function getLocale() {
+  const deviceTag = getDeviceLanguages().find((tag) => getBaseLanguage(tag) === i18n.language);
+  // Chromium reports "en-US@posix" under the C locale, which Intl rejects.
+  return deviceTag?.split("@")[0] ?? i18n.language;
+}
+
+function getFormatter(name, createFormatter) {
+  const key = `${i18n.language}:${name}`;
+  if (!formattersByKey.has(key)) formattersByKey.set(key, createFormatter(getLocale()));
+  return formattersByKey.get(key);
+}
+
+/** Formats a timestamp or a "YYYY-MM-DD" date. `formatName` is a key of DATE_FORMATS. */
+export function formatDate(value, formatName = "date") {
+  const createFormatter = (locale) => new Intl.DateTimeFormat(locale, DATE_FORMATS[formatName]);
+  return getFormatter(formatName, createFormatter).format(dayjs(value).toDate());
+}
+
+/** "Today", "Yesterday" or the date. */
+export function formatDay(value) {
+  const day = dayjs(value);
+  const now = dayjs();
+  if (day.isSame(now, "day")) return i18n.t("common.today");
+  if (day.isSame(now.subtract(1, "day"), "day")) return i18n.t("common.yesterday");
+  return formatDate(value, day.isSame(now, "year") ? "dayMonth" : "date");
+}
+
+/** The time for a timestamp of today, and the day for any other. */
+export function formatTimestamp(value) {
+  return dayjs(value).isSame(dayjs(), "day") ? formatDate(value, "time") : formatDay(value);
+}
+
+export function formatNumber(value) {
+  return getFormatter("number", (locale) => new Intl.NumberFormat(locale)).format(value);
+}
+
+export function formatPercent(fraction) {
+  const createFormatter = (locale) => new Intl.NumberFormat(locale, { style: "percent" });
+  return getFormatter("percent", createFormatter).format(fraction);
+}
+
+export function formatPersonName(person) {
+  return person.isErased ? i18n.t("people.formerColleague") : person.displayName;
+}
+
+export function formatGroupName(group) {
+  return group.isEveryone ? i18n.t("people.everyone") : group.name;
+}

@@ -1,0 +1,22 @@
+import { shallowEqual, useSelector } from "react-redux";
+
+/**
+ * The outbox's writes that satisfy `isMatch`, oldest first. `state` is "pending", "failed", or
+ * "sent" for the moment between the server's answer and the refetch of its queries.
+ */
+export function useQueuedWrites(isMatch) {
+  return useSelector((state) => state.outbox.writes.filter(isMatch), shallowEqual);
+}
+
+export function useUnsentWrites() {
+  return useQueuedWrites((write) => write.state !== "sent");
+}
+
+export function useQueuedWrite(writeId) {
+  return useSelector((state) => state.outbox.writes.find((write) => write.id === writeId));
+}
+
+/** The uploaded fraction of a queued file, or undefined before its upload starts. */
+export function useUploadProgress(fileId) {
+  return useSelector((state) => state.outbox.uploadProgress[fileId]);
+}

@@ -1,0 +1,54 @@
+import { useEffect } from "react";
+import { startOutbox } from "../libs/outbox";
+import { queryClient } from "../libs/queryClient";
+import { maintainSocket, socket } from "../libs/socket";
+import cards from "./cards/background";
+import chats from "./chats/background";
+import documents from "./documents/background";
+import forms from "./forms/background";
+import news from "./news/background";
+import notifications from "./notifications/background";
+import people from "./people/background";
+import planner from "./planner/background";
+import surveys from "./surveys/background";
+
+/**
+ * What each area does while none of its screens is open:
+ * - `socketEvents`: listeners by event name.
+ * - `writeHandlers`: `{ send?(write, signal), onSent?(result, write) }` by write kind.
+ * - `sync()`: fills the offline copy after each connect.
+ */
+const AREAS = [news, chats, notifications, planner, documents, surveys, forms, cards, people];
+
+/** Refetches what `queryKey` prefixes, except queries that catch up through their area's `sync`. */
+function invalidateChangedQueries({ queryKey }) {
+  queryClient.invalidateQueries({ queryKey, predicate: (query) => !query.meta?.hasOwnCatchUp });
+}
+
+async function syncAreas() {
+  // Events emitted while the socket was down are lost, so any cached query may be stale.
+  invalidateChangedQueries({ queryKey: [] });
+  for (const area of AREAS) {
+    // One area at a time leaves bandwidth for the open screen. The next connect repeats a failure.
+    if (socket.connected) await area.sync?.().catch(() => {});
+  }
+}
+
+/** Runs the socket, the outbox and the sync for as long as the user is signed in. */
+export default function useBackgroundWork() {
+  useEffect(() => {
+    const listeners = [
+      ["connect", syncAreas],
+      ["changed", invalidateChangedQueries],
+      ...AREAS.flatMap((area) => Object.entries(area.socketEvents ?? {})),
+    ];
+    for (const [name, listener] of listeners) socket.on(name, listener);
+    const stopSocket = maintainSocket();
+    const stopOutbox = startOutbox(Object.assign({}, ...AREAS.map((area) => area.writeHandlers)));
+    return () => {
+      stopOutbox();
+      stopSocket();
+      for (const [name, listener] of listeners) socket.off(name, listener);
+    };
+  }, []);
+}

@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { confirmAction } from "../libs/confirmation";
+
+/** Asks before the screen closes while `isDirty`. Call the returned function after saving. */
+export default function useDiscardGuard(isDirty) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const shouldLeave =
+      isLeavingAllowed.current ||
+      (await confirmAction({
+        title: t("common.discardChangesTitle"),
+        message: t("common.discardChangesMessage"),
+        confirmLabel: t("common.discard"),
+        isDestructive: true,
+      }));
+    if (shouldLeave) navigation.dispatch(data.action);
+  });
+
+  return function allowLeaving() {
+    isLeavingAllowed.current = true;
+  };
+}

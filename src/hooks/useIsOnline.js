@@ -1,0 +1,5 @@
+import { useSelector } from "react-redux";
+
+export default function useIsOnline() {
+  return useSelector((state) => state.connection.isOnline);
+}

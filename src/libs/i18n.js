@@ -1,0 +1,44 @@
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { getBaseLanguage } from "../../common/languages";
+import { LOCALE_LOADERS } from "../locales";
+import "./pluralRules";
+import { deviceStore } from "./storage";
+
+const LANGUAGE_KEY = "language";
+
+export const i18n = createInstance().use(initReactI18next);
+// React escapes all text when it renders.
+i18n.init({
+  resources: {},
+  fallbackLng: false,
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+});
+
+let requestedLanguage;
+
+export const getDeviceLanguages = () => getLocales().map((locale) => locale.languageTag);
+export const loadChosenLanguage = () => deviceStore.get(LANGUAGE_KEY);
+
+/** Switches the interface to the first of `languageTags` that it supports, or to English. */
+export async function applyLanguage(languageTags) {
+  const candidates = languageTags.filter(Boolean).map(getBaseLanguage);
+  const language = candidates.find((candidate) => candidate in LOCALE_LOADERS) ?? "en";
+  requestedLanguage = language;
+  if (!i18n.hasResourceBundle(language, "translation")) {
+    const { default: bundles } = await LOCALE_LOADERS[language]();
+    for (const bundle of bundles) i18n.addResourceBundle(language, "translation", bundle, true);
+  }
+  // A later request may have finished loading first.
+  if (requestedLanguage === language && i18n.language !== language) {
+    await i18n.changeLanguage(language);
+  }
+}
+
+/** Remembers the language chosen before sign-in, and applies it. */
+export async function chooseLanguage(language) {
+  await applyLanguage([language]);
+  await deviceStore.set(LANGUAGE_KEY, language);
+}

@@ -1,0 +1,7 @@
+/** The browser authenticates with the session cookie. */
+export function getMediaSource(mediaId, size) {
+  return { uri: `/media/${mediaId}${size ? `?size=${size}` : ""}` };
+}
+
+/** A page cannot clear the HTTP cache; the server's response headers govern it. */
+export async function clearMediaCache() {}

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { SafeAreaView } from "react-native-safe-area-context";
+import useBackgroundWork from "../../hooks/useBackgroundWork";
+import useLayout from "../../hooks/useLayout";
+import { getTabName, TAB_ROUTES } from "../stack/routes";
+import TabStack from "../stack/TabStack";
+import TabBar from "./TabBar";
+
+const Tabs = createBottomTabNavigator();
+const SIDE_EDGES = ["left", "right"];
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export default function MainTabs() {
+  const { hasRail } = useLayout();
+  useBackgroundWork();
+  return (
+    <SafeAreaView edges={SIDE_EDGES} className="flex-1 bg-surface">
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
+      >
+        {TAB_ROUTES.map(({ name }) => (
+          <Tabs.Screen key={name} name={getTabName(name)}>
+            {() => <TabStack initialRouteName={name} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </SafeAreaView>
+  );
+}

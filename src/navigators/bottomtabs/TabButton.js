@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import CountBadge from "../../components/CountBadge";
+import Icon from "../../components/Icon";
+import Touchable from "../../components/Touchable";
+
+const useNoBadge = () => 0;
+
+export default function TabButton({ tab, isSelected, onPress, className }) {
+  const { t } = useTranslation();
+  const { icon, labelKey, useBadgeCount = useNoBadge } = tab;
+  const badgeCount = useBadgeCount();
+  const label = t(labelKey);
+  const tone = isSelected ? "brand" : "muted";
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badgeCount > 0 ? t("common.labelWithNew", { label, number: badgeCount }) : label}
+      onPress={onPress}
+      className={`items-center gap-0.5 rounded-2xl pt-2 ${className}`}
+    >
+      <View className="h-8 w-14 items-center justify-center">
+        <Icon icon={icon} tone={tone} />
+        <CountBadge count={badgeCount} className="absolute -top-1 start-8" />
+      </View>
+      <AppText
+        variant={isSelected ? "tag" : "caption"}
+        tone={tone}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import Lock from "lucide-react-native/icons/lock";
+import { Suspense } from "react";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState";
+import LoadingState from "../../components/LoadingState";
+import Screen from "../../components/Screen";
+import { useHasRole } from "../../hooks/people/useCurrentUser";
+import { ROUTES } from "./routes";
+
+const Stack = createNativeStackNavigator();
+
+function ScreenGate({ minimumRole = "employee", children }) {
+  const { t } = useTranslation();
+  if (useHasRole(minimumRole)) return <Suspense fallback={<LoadingState />}>{children}</Suspense>;
+  return (
+    <Screen title="Everyhand">
+      <EmptyState icon={Lock} title={t("errors.forbidden")} hint={t("common.askAdminHint")} />
+    </Screen>
+  );
+}
+
+/** Each tab's stack holds every screen, so Back always returns to where the user came from. */
+export default function TabStack({ initialRouteName }) {
+  return (
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      {ROUTES.map(({ name, component, minimumRole, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={options}
+          layout={({ children }) => <ScreenGate minimumRole={minimumRole}>{children}</ScreenGate>}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/AppText";
+import PasswordForm from "../../components/auth/PasswordForm";
+import Screen from "../../components/Screen";
+import ScrollBody from "../../components/ScrollBody";
+import { showToast } from "../../libs/toast";
+
+export default function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation();
+
+  function handleChanged() {
+    showToast(t("auth.passwordChanged"));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen isPlain title={t("auth.changePassword")}>
+      <ScrollBody>
+        <AppText tone="muted">{t("auth.changePasswordHint")}</AppText>
+        <PasswordForm onChanged={handleChanged} />
+      </ScrollBody>
+    </Screen>
+  );
+}

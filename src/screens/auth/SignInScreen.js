@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import AuthLayout from "../../components/auth/AuthLayout";
+import Button from "../../components/Button";
+import ChoiceRow from "../../components/ChoiceRow";
+import FormError from "../../components/FormError";
+import FormField from "../../components/FormField";
+import PasswordField from "../../components/PasswordField";
+import useSignInForm from "../../hooks/auth/useSignInForm";
+
+export default function SignInScreen({ route }) {
+  const { t } = useTranslation();
+  const { form, submitForm } = useSignInForm(route.params?.username);
+  return (
+    <AuthLayout title="Everyhand" titleVariant="display" hint={t("auth.signInHint")}>
+      <FormField
+        form={form}
+        name="username"
+        label={t("auth.username")}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField
+        form={form}
+        name="password"
+        component={PasswordField}
+        label={t("auth.password")}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <FormField
+        form={form}
+        name="keepSignedIn"
+        component={ChoiceRow}
+        label={t("auth.keepSignedIn")}
+        hint={t("auth.keepSignedInHint")}
+      />
+      <FormError form={form} />
+      <Button label={t("auth.signIn")} isBusy={form.formState.isSubmitting} onPress={submitForm} />
+    </AuthLayout>
+  );
+}

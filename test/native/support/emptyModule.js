@@ -1,0 +1,1 @@
+// Stands in for the stylesheet, which only Metro compiles.
