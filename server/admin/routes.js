@@ -1,1 +1,5 @@
-export function registerAdmin() {}
+import { registerGroupRoutes } from "./groupRoutes.js";
+
+export function registerAdmin(app, services) {
+  registerGroupRoutes(app, services);
+}
