@@ -13,6 +13,7 @@ import { serveWebBuild } from "../../server/lib/webApp.js";
 import { startServer } from "../../server/start.js";
 import { createTestDatabase } from "./database.js";
 import { connectSocketClient } from "./socketClient.js";
+import { createStandInTranslator } from "./standInTranslator.js";
 import { TEST_PASSWORD } from "./testPassword.js";
 
 const WEB_DIRECTORY = fileURLToPath(new URL("../../dist", import.meta.url));
@@ -26,6 +27,7 @@ const ERROR_LEVEL = 50;
 export async function startTestServer({
   settings: overrides,
   hasCompany = true,
+  translator = createStandInTranslator(),
   ...services
 } = {}) {
   const testDatabase = await createTestDatabase();
@@ -45,7 +47,7 @@ export async function startTestServer({
     },
   });
   const mountWebApp = (app) => serveWebBuild(app, WEB_DIRECTORY);
-  const start = () => startServer({ settings, logger, mountWebApp, ...services });
+  const start = () => startServer({ settings, logger, mountWebApp, translator, ...services });
 
   let server = await start();
   settings.port = server.port;
@@ -87,6 +89,7 @@ export async function startTestServer({
     url,
     settings,
     logLines,
+    translator,
     everyoneGroupId: await findEveryoneGroupId(getDatabase()),
     signedOut: createApiClient(url),
     createGroup,

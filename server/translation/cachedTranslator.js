@@ -1,0 +1,55 @@
+import { findTranslations, hashText, saveTranslations } from "./queries.js";
+
+function hashSource(text, { format, sourceLanguage, mentionedNames }) {
+  const namesInText = [...new Set(mentionedNames)].filter((name) => text.includes(`@${name}`));
+  return hashText(JSON.stringify([text, format, sourceLanguage, namesInText.sort()]));
+}
+
+/** Puts the cache in front of `translator`, and merges identical concurrent requests. */
+export function createCachedTranslator(database, translator) {
+  const pendingRequests = new Map();
+
+  async function loadTranslations(sourceTextByHash, options) {
+    const { targetLanguage } = options;
+    const sourceHashes = [...sourceTextByHash.keys()];
+    const translationByHash = await findTranslations(database, sourceHashes, targetLanguage);
+    const missingHashes = sourceHashes.filter((sourceHash) => !translationByHash.has(sourceHash));
+    if (missingHashes.length === 0) return translationByHash;
+
+    const sourceTexts = missingHashes.map((sourceHash) => sourceTextByHash.get(sourceHash));
+    const translatedTexts = await translator.translateTexts(sourceTexts, options);
+    const entries = missingHashes.map((sourceHash, index) => ({
+      sourceHash,
+      sourceText: sourceTexts[index],
+      text: translatedTexts[index],
+    }));
+    await saveTranslations(database, entries, targetLanguage);
+    for (const entry of entries) translationByHash.set(entry.sourceHash, entry.text);
+    return translationByHash;
+  }
+
+  /**
+   * Resolves to the translations of `texts`, in order. `options` is `{ format, sourceLanguage,
+   * targetLanguage, mentionedNames, isBackground? }`.
+   */
+  async function translateTexts(texts, { isBackground = false, ...options }) {
+    if (options.sourceLanguage === options.targetLanguage) return texts;
+    const sourceHashes = texts.map((text) => hashSource(text, options));
+    const requestKey = [options.targetLanguage, ...sourceHashes].join();
+    if (!pendingRequests.has(requestKey)) {
+      const sourceTextByHash = new Map(sourceHashes.map((hash, index) => [hash, texts[index]]));
+      const scheduling = { isBackground };
+      const result = loadTranslations(sourceTextByHash, { ...options, scheduling }).finally(() =>
+        pendingRequests.delete(requestKey),
+      );
+      pendingRequests.set(requestKey, { scheduling, result });
+    }
+    const { scheduling, result } = pendingRequests.get(requestKey);
+    // A reader who joins background work raises its priority.
+    if (!isBackground) scheduling.isBackground = false;
+    const translationByHash = await result;
+    return sourceHashes.map((sourceHash) => translationByHash.get(sourceHash));
+  }
+
+  return { translateTexts };
+}
