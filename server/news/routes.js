@@ -1,1 +1,5 @@
-export function registerNews() {}
+import { registerChannels } from "./channelRoutes.js";
+
+export function registerNews(app, services) {
+  registerChannels(app, services);
+}
