@@ -10,6 +10,7 @@ CREATE TABLE media_files (
   width integer,
   height integer,
   duration_seconds real,
+  has_thumbnail boolean NOT NULL DEFAULT false,
   -- From the first attachment on, only the holders decide who reads the file.
   was_attached boolean NOT NULL DEFAULT false,
   -- When the file was uploaded or last lost a holder; starts the retention of an unheld file.
@@ -39,7 +40,8 @@ $$;
 CREATE FUNCTION media_json(file media_files) RETURNS json LANGUAGE sql STABLE AS $$
   SELECT CASE WHEN file.id IS NOT NULL THEN json_build_object(
     'id', file.id, 'name', file.name, 'mimeType', file.mime_type, 'sizeBytes', file.size_bytes,
-    'width', file.width, 'height', file.height, 'durationSeconds', file.duration_seconds) END
+    'width', file.width, 'height', file.height, 'durationSeconds', file.duration_seconds,
+    'hasThumbnail', file.has_thumbnail) END
 $$;
 
 -- The files of `media_ids`, in that order, as a JSON array.

@@ -1,0 +1,21 @@
+import { readFile } from "node:fs/promises";
+import decodeHeic from "heic-decode";
+import sharp from "sharp";
+import { MAX_IMAGE_PIXELS } from "../../../common/media.js";
+
+const JPEG_QUALITY = 88;
+
+const [imagePath] = process.argv.slice(2);
+const [image] = await decodeHeic.all({ buffer: await readFile(imagePath) });
+const { width, height } = image;
+
+// The caller refuses a larger image by the dimensions printed below.
+if (width * height <= MAX_IMAGE_PIXELS) {
+  // libheif applies the rotation, and raw pixels carry no metadata.
+  const { data } = await image.decode();
+  await sharp(data, { raw: { width, height, channels: 4 } })
+    .flatten({ background: "white" })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toFile(imagePath);
+}
+process.stdout.write(JSON.stringify({ width, height }));
