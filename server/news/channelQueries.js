@@ -46,11 +46,10 @@ export function findChannel(database, user, channelId) {
   );
 }
 
-/** The channel's socket recipients, and whether `userId` sees it and may publish in it. */
+/** Finds any channel, with `canPublish` for `userId`, and keeps it from being deleted. */
 export function findChannelAccess(transaction, userId, channelId) {
   return transaction.queryRow(
-    `SELECT ${CHANNEL_COLUMNS}, channel.id IN (SELECT id FROM visible_channels($1)) AS is_visible
-     FROM channels channel WHERE channel.id = $2 FOR KEY SHARE`,
+    `SELECT ${CHANNEL_COLUMNS} FROM channels channel WHERE channel.id = $2 FOR KEY SHARE`,
     [userId, channelId],
   );
 }
