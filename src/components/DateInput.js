@@ -7,11 +7,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { formatDate, getLocale } from "../helpers/format";
+import useColors from "../hooks/useColors";
 import Button from "./Button";
 import FieldButton from "./FieldButton";
 import Sheet from "./Sheet";
 
 const VALUE_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
+const IOS_DISPLAYS = { date: "inline", time: "spinner" };
 
 function parseValue(mode, value) {
   if (!value) return new Date();
@@ -21,16 +23,17 @@ function parseValue(mode, value) {
 /** The system's picker for a `mode` of "date" ("YYYY-MM-DD") or "time" ("HH:mm"); null is empty. */
 export default function DateInput({ mode, label, value, onChange, hasError, disabled }) {
   const { t } = useTranslation();
-  const [spinnerDate, setSpinnerDate] = useState(null);
+  const colors = useColors();
+  const [pickerDate, setPickerDate] = useState(null);
   const date = parseValue(mode, value);
 
   function commitDate(pickedDate) {
-    setSpinnerDate(null);
+    setPickerDate(null);
     onChange(dayjs(pickedDate).format(VALUE_FORMATS[mode]));
   }
 
   function openPicker() {
-    if (Platform.OS === "ios") return setSpinnerDate(date);
+    if (Platform.OS === "ios") return setPickerDate(date);
     DateTimePickerAndroid.open({
       mode,
       value: date,
@@ -49,17 +52,18 @@ export default function DateInput({ mode, label, value, onChange, hasError, disa
         disabled={disabled}
         onPress={openPicker}
       />
-      {spinnerDate && (
-        <Sheet title={label} onClose={() => setSpinnerDate(null)}>
+      {pickerDate && (
+        <Sheet title={label} onClose={() => setPickerDate(null)}>
           <DateTimePicker
             mode={mode}
-            display="spinner"
+            display={IOS_DISPLAYS[mode]}
+            accentColor={colors.brand}
             locale={getLocale()}
-            value={spinnerDate}
+            value={pickerDate}
             style={{ alignSelf: "center" }}
-            onValueChange={(event, pickedDate) => setSpinnerDate(pickedDate)}
+            onValueChange={(event, pickedDate) => setPickerDate(pickedDate)}
           />
-          <Button label={t("common.done")} onPress={() => commitDate(spinnerDate)} />
+          <Button label={t("common.done")} onPress={() => commitDate(pickerDate)} />
         </Sheet>
       )}
     </>

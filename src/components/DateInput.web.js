@@ -6,9 +6,9 @@ const DATE_LIMITS = { min: "1900-01-01", max: "9999-12-31" };
 export default function DateInput({ mode, label, value, onChange, hasError, disabled }) {
   const inputRef = useRef(null);
 
-  // Uncontrolled, because React would reset a half-typed date to the last complete one.
+  // Uncontrolled while focused, because setting `value` interrupts a half-typed number.
   useEffect(() => {
-    if (inputRef.current.value !== (value ?? "")) inputRef.current.value = value ?? "";
+    if (document.activeElement !== inputRef.current) inputRef.current.value = value ?? "";
   }, [value]);
 
   return (
