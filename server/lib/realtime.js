@@ -17,6 +17,7 @@ export function createRealtime({ authenticateToken, logger }) {
   // Incremented whenever access changes. A socket is in no room during its handshake, so it would
   // miss that change; the handshake reads the user again instead.
   let accessVersion = 0;
+  const handshakeSteps = [];
 
   io.use(async (socket, next) => {
     try {
@@ -24,6 +25,7 @@ export function createRealtime({ authenticateToken, logger }) {
       do {
         checkedVersion = accessVersion;
         socket.data.user = await authenticateToken(socket.handshake.auth.token);
+        for (const runStep of handshakeSteps) await runStep(socket);
       } while (checkedVersion !== accessVersion);
       next();
     } catch (error) {
@@ -36,6 +38,11 @@ export function createRealtime({ authenticateToken, logger }) {
     const { id, sessionId, groupIds } = socket.data.user;
     socket.join([getUserRoom(id), getSessionRoom(sessionId), ...groupIds.map(getGroupRoom)]);
   });
+
+  /** Runs `step(socket)` after authentication and before the socket connects; it may run again. */
+  function addHandshakeStep(step) {
+    handshakeSteps.push(step);
+  }
 
   /** Emits once to each socket of `userIds` and of the members of `groupIds`. */
   function emit({ userIds = [], groupIds = [] }, event, payload) {
@@ -64,5 +71,5 @@ export function createRealtime({ authenticateToken, logger }) {
     io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
   }
 
-  return { io, emit, emitChange, updateGroupMembers, disconnectSessions };
+  return { io, addHandshakeStep, emit, emitChange, updateGroupMembers, disconnectSessions };
 }

@@ -1,5 +1,0 @@
-import NotificationsScreen from "../../screens/notifications/NotificationsScreen";
-
-export default [
-  { name: "Notifications", path: "notifications", parent: "More", component: NotificationsScreen },
-];
