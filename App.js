@@ -10,6 +10,7 @@ import "./src/assets/theme/global.css";
 import PlatformRoot from "./src/components/PlatformRoot";
 import ToastHost from "./src/components/ToastHost";
 import { monitorConnection } from "./src/libs/connection";
+import { PushServiceContext } from "./src/libs/pushService";
 import { queryClient } from "./src/libs/queryClient";
 import { restoreSession } from "./src/libs/session";
 import RootNavigator from "./src/navigators/RootNavigator";
@@ -22,7 +23,8 @@ const FONTS = {
 
 preventAutoHideAsync();
 
-export default function App() {
+/** `pushService` is optional; src/libs/pushService.js describes it. */
+export default function App({ pushService }) {
   const [hasFonts, fontError] = useFonts(FONTS);
   // Browsers swap a font in when it arrives; phones need it before the first text is measured.
   const canRenderText = hasFonts || Boolean(fontError) || Platform.OS === "web";
@@ -38,7 +40,9 @@ export default function App() {
         <SafeAreaProvider>
           <PlatformRoot>
             <StatusBar style="auto" />
-            {canRenderText && <RootNavigator />}
+            <PushServiceContext value={pushService}>
+              {canRenderText && <RootNavigator />}
+            </PushServiceContext>
             <ToastHost />
           </PlatformRoot>
         </SafeAreaProvider>

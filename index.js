@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
+import { watchReleases } from "./src/libs/releases";
 
 registerRootComponent(App);
+watchReleases();

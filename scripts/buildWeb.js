@@ -1,3 +1,39 @@
+import { readdir, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+import { generateSW } from "workbox-build";
 import { runExpo } from "./expo.js";
 
-await runExpo(["export", "--platform", "web", "--output-dir", "dist"]);
+const OUTPUT_DIRECTORY = fileURLToPath(new URL("../dist", import.meta.url));
+const COMPRESSIBLE_FILE = /\.(m?js|css|html|ttf|wasm)$/;
+
+const compressBrotli = promisify(zlib.brotliCompress);
+
+function writeServiceWorker() {
+  return generateSW({
+    globDirectory: OUTPUT_DIRECTORY,
+    globPatterns: ["*.{html,ico,webmanifest}", "_expo/**/*.{js,css}", "assets/**/*.ttf"],
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    // Hashed files come from the HTTP cache, so the first visit downloads nothing twice.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    navigateFallback: "index.html",
+    swDest: path.join(OUTPUT_DIRECTORY, "service-worker.js"),
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+}
+
+async function writeBrotliFile(fileName) {
+  const filePath = path.join(OUTPUT_DIRECTORY, fileName);
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 4 };
+  await writeFile(`${filePath}.br`, await compressBrotli(await readFile(filePath), { params }));
+}
+
+await runExpo(["export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY]);
+await writeServiceWorker();
+const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+await Promise.all(fileNames.filter((name) => COMPRESSIBLE_FILE.test(name)).map(writeBrotliFile));

@@ -13,6 +13,9 @@ const ICONS = [
   { path: "assets/icon.png", size: 1024 },
   { path: "assets/adaptive-icon.png", size: 1024, margin: 22, background: "none" },
   { path: "assets/splash.png", size: 512, cornerRadius: 26 },
+  { path: "public/icon-192.png", size: 192, cornerRadius: 26 },
+  { path: "public/icon-512.png", size: 512, cornerRadius: 26 },
+  { path: "public/icon-maskable.png", size: 512, margin: 6 },
 ];
 
 for (const { path, size, margin = 0, cornerRadius = 0, background = LOGO.background } of ICONS) {

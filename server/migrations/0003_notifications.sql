@@ -26,3 +26,8 @@ LANGUAGE sql STABLE AS $$
   SELECT * FROM notifications
   WHERE user_id = viewer_id AND can_see(viewer_id, source_type, source_id)
 $$;
+
+CREATE TABLE notice_settings (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  settings jsonb NOT NULL
+);

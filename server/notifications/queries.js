@@ -1,3 +1,5 @@
+import { DEFAULT_NOTICE_SETTINGS } from "../../common/notifications.js";
+
 const MAX_UNREAD_COUNT = 100;
 
 const NOTIFICATION_COLUMNS = `
@@ -57,5 +59,20 @@ export async function markNotificationsRead(database, userId, until) {
     `UPDATE notifications SET read_at = now()
      WHERE user_id = $1 AND read_at IS NULL AND ($2::timestamptz IS NULL OR created_at <= $2)`,
     [userId, until],
+  );
+}
+
+export async function findNoticeSettings(database, userId) {
+  const row = await database.queryRow("SELECT settings FROM notice_settings WHERE user_id = $1", [
+    userId,
+  ]);
+  return row?.settings ?? DEFAULT_NOTICE_SETTINGS;
+}
+
+export async function saveNoticeSettings(database, userId, settings) {
+  await database.queryRows(
+    `INSERT INTO notice_settings (user_id, settings) VALUES ($1, $2)
+     ON CONFLICT (user_id) DO UPDATE SET settings = excluded.settings`,
+    [userId, settings],
   );
 }

@@ -1,12 +1,15 @@
 import * as z from "zod/mini";
+import { noticeSettingsSchema } from "../../common/notifications.js";
 import { idSchema, parseInput, timestampSchema } from "../../common/validation.js";
 import { requireFound } from "../lib/errors.js";
 import { buildPage, parsePage } from "../lib/paging.js";
 import {
   countUnreadNotifications,
+  findNoticeSettings,
   listNotifications,
   markNotificationRead,
   markNotificationsRead,
+  saveNoticeSettings,
 } from "./queries.js";
 
 const readAllInputSchema = z.object({ until: z.optional(timestampSchema) });
@@ -21,6 +24,17 @@ export function registerNotifications(app, { database, realtime }) {
       countUnreadNotifications(database, request.user.id),
     ]);
     response.json({ ...buildPage(rows, page, (row) => [row.createdAt, row.id]), unreadCount });
+  });
+
+  app.get("/notifications/settings", async (request, response) => {
+    response.json(await findNoticeSettings(database, request.user.id));
+  });
+
+  app.put("/notifications/settings", async (request, response) => {
+    const settings = parseInput(noticeSettingsSchema, request.body);
+    await saveNoticeSettings(database, request.user.id, settings);
+    emitInboxChange(request.user.id);
+    response.json(settings);
   });
 
   app.put("/notifications/read", async (request, response) => {

@@ -1,4 +1,4 @@
-import { notificationSchema } from "../../common/notifications";
+import { noticeSettingsSchema, notificationSchema } from "../../common/notifications";
 import { createPageSchema } from "../../common/validation";
 import { sendRequest } from "./client";
 
@@ -6,4 +6,8 @@ const notificationPageSchema = createPageSchema(notificationSchema);
 
 export function fetchNotifications(params) {
   return sendRequest({ url: "/notifications", params }, notificationPageSchema);
+}
+
+export function fetchNoticeSettings() {
+  return sendRequest({ url: "/notifications/settings" }, noticeSettingsSchema);
 }

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { confirmAction } from "../libs/confirmation";
+import { blockReload } from "../libs/releases";
 
 /** Asks before the screen closes while `isDirty`. Call the returned function after saving. */
 export default function useDiscardGuard(isDirty) {
@@ -9,6 +10,7 @@ export default function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
+  useEffect(() => (isDirty ? blockReload() : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     const shouldLeave =
       isLeavingAllowed.current ||

@@ -15,6 +15,7 @@ export function closeDrafts() {
 }
 
 export const getDraft = (key) => draftsByKey.get(key);
+export const hasDrafts = () => [...draftsByKey.values()].some((value) => value !== undefined);
 
 /** Stores unsent input under `key`; an undefined `value` removes it. */
 export async function saveDraft(key, value) {

@@ -91,3 +91,8 @@ export function expectText(page, text) {
 export function expectNoText(page, text) {
   return findText(page, text).first().waitFor({ state: "detached" });
 }
+
+/** Waits until the service worker controls `page`, which can then reload without a network. */
+export function waitForServiceWorker(page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller);
+}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { SafeAreaView } from "react-native-safe-area-context";
+import usePushService from "../../hooks/notifications/usePushService";
 import useBackgroundWork from "../../hooks/useBackgroundWork";
 import useLayout from "../../hooks/useLayout";
 import { getTabName, TAB_ROUTES } from "../stack/routes";
@@ -14,6 +15,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 export default function MainTabs() {
   const { hasRail } = useLayout();
   useBackgroundWork();
+  usePushService();
   return (
     <SafeAreaView edges={SIDE_EDGES} className="flex-1 bg-surface">
       <Tabs.Navigator

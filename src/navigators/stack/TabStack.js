@@ -1,17 +1,23 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import Lock from "lucide-react-native/icons/lock";
-import { Suspense } from "react";
+import { Suspense, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import LoadingState from "../../components/LoadingState";
 import Screen from "../../components/Screen";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import { applyPendingRelease } from "../../libs/releases";
 import { ROUTES } from "./routes";
 
 const Stack = createNativeStackNavigator();
 
 function ScreenGate({ minimumRole = "employee", children }) {
   const { t } = useTranslation();
+  useEffect(() => {
+    // Deferred until the navigator has written the new screen's address.
+    const timer = setTimeout(applyPendingRelease);
+    return () => clearTimeout(timer);
+  }, []);
   if (useHasRole(minimumRole)) return <Suspense fallback={<LoadingState />}>{children}</Suspense>;
   return (
     <Screen title="Everyhand">

@@ -6,7 +6,6 @@ import documentsRoutes from "./documentsRoutes";
 import formsRoutes from "./formsRoutes";
 import moreRoutes from "./moreRoutes";
 import newsRoutes from "./newsRoutes";
-import notificationsRoutes from "./notificationsRoutes";
 import peopleRoutes from "./peopleRoutes";
 import plannerRoutes from "./plannerRoutes";
 import searchRoutes from "./searchRoutes";
@@ -26,7 +25,6 @@ export const ROUTES = [
   ...moreRoutes,
   ...authRoutes,
   ...peopleRoutes,
-  ...notificationsRoutes,
   ...surveysRoutes,
   ...formsRoutes,
   ...cardsRoutes,

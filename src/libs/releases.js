@@ -1,0 +1,5 @@
+// Phones receive new releases from their app store, so there is nothing to watch or reload.
+
+export function watchReleases() {}
+export function applyPendingRelease() {}
+export const blockReload = () => () => {};
