@@ -1,7 +1,7 @@
 import { AUTH_ERRORS } from "../../common/auth.js";
 import { ApiError } from "../../common/errors.js";
 
-const MAX_FAILURES = 5;
+export const MAX_FAILURES = 5;
 const LOCK_MINUTES = 15;
 
 const lastAttemptByUsername = new Map();

@@ -17,22 +17,27 @@ i18n.init({
   react: { useSuspense: false },
 });
 
-let requestedLanguage;
+let requestedTags;
 
 export const getDeviceLanguages = () => getLocales().map((locale) => locale.languageTag);
 export const loadChosenLanguage = () => deviceStore.get(LANGUAGE_KEY);
 
-/** Switches the interface to the first of `languageTags` that it supports, or to English. */
-export async function applyLanguage(languageTags) {
+/** Loads the first of `languageTags` that the interface supports, or English, and returns it. */
+export async function loadLanguage(languageTags) {
   const candidates = languageTags.filter(Boolean).map(getBaseLanguage);
   const language = candidates.find((candidate) => candidate in LOCALE_LOADERS) ?? "en";
-  requestedLanguage = language;
   if (!i18n.hasResourceBundle(language, "translation")) {
     const { default: bundles } = await LOCALE_LOADERS[language]();
     for (const bundle of bundles) i18n.addResourceBundle(language, "translation", bundle, true);
   }
+  return language;
+}
+
+export async function applyLanguage(languageTags) {
+  requestedTags = languageTags;
+  const language = await loadLanguage(languageTags);
   // A later request may have finished loading first.
-  if (requestedLanguage === language && i18n.language !== language) {
+  if (requestedTags === languageTags && i18n.language !== language) {
     await i18n.changeLanguage(language);
   }
 }
