@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { startOutbox } from "../libs/outbox";
 import { queryClient } from "../libs/queryClient";
 import { maintainSocket, socket } from "../libs/socket";
-import cards from "./cards/background";
 import chats from "./chats/background";
 import documents from "./documents/background";
 import forms from "./forms/background";
@@ -18,7 +17,7 @@ import surveys from "./surveys/background";
  * - `writeHandlers`: `{ send?(write, signal), onSent?(result, write) }` by write kind.
  * - `sync()`: fills the offline copy after each connect.
  */
-const AREAS = [news, chats, notifications, planner, documents, surveys, forms, cards, people];
+const AREAS = [news, chats, notifications, planner, documents, surveys, forms, people];
 
 /** Refetches what `queryKey` prefixes, except queries that catch up through their area's `sync`. */
 function invalidateChangedQueries({ queryKey }) {

@@ -1,0 +1,49 @@
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { deleteCard, hideCard } from "../../hooks/cards/cardWrites";
+import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import { confirmAction } from "../../libs/confirmation";
+import { showErrorToast, showWriteToast } from "../../libs/toast";
+import MenuButton from "../MenuButton";
+
+export default function CardMenu({ card }) {
+  const { t } = useTranslation();
+  const { id: userId } = useCurrentUser();
+
+  async function confirmWrite(question, submit, sentMessage) {
+    if (!(await confirmAction(question))) return;
+    try {
+      showWriteToast(await submit(card), sentMessage);
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  const hideQuestion = {
+    title: t("cards.hideTitle"),
+    message: t("cards.hideMessage"),
+    confirmLabel: t("cards.hide"),
+  };
+  const deleteQuestion = {
+    title: t("cards.deleteTitle"),
+    message: t("cards.deleteMessage"),
+    confirmLabel: t("common.delete"),
+    isDestructive: true,
+  };
+  const canHide = card.recipient.id === userId && card.visibility === "public";
+  const actions = [
+    canHide && {
+      label: t("cards.hide"),
+      icon: EyeOff,
+      onPress: () => confirmWrite(hideQuestion, hideCard, t("common.saved")),
+    },
+    card.sender.id === userId && {
+      label: t("common.delete"),
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => confirmWrite(deleteQuestion, deleteCard, t("common.deleted")),
+    },
+  ];
+  return <MenuButton tone="muted" actions={actions} />;
+}
