@@ -1,0 +1,69 @@
+import {
+  EXPORT_BATCH_SIZE,
+  formatAnswerCell,
+  formatLocalTimeSql,
+  readBatches,
+} from "../questions/answerExport.js";
+import { readResults } from "./results.js";
+
+async function* generateResponseRows(database, survey) {
+  const fetchBatch = (lastResponse) =>
+    database.queryRows(
+      `SELECT response.id, answered_at, answers, display_name,
+              ${formatLocalTimeSql("answered_at")} AS local_time
+       FROM survey_responses response JOIN users ON users.id = user_id
+       WHERE survey_id = $1
+         AND (answered_at, response.id) > (coalesce($2::timestamptz, '-infinity'), $3)
+       ORDER BY answered_at, response.id LIMIT $4`,
+      [survey.id, lastResponse?.answeredAt, lastResponse?.id, EXPORT_BATCH_SIZE],
+    );
+  for await (const responses of readBatches(fetchBatch)) {
+    yield responses.map(({ displayName, localTime, answers }) => [
+      displayName,
+      localTime,
+      ...survey.questions.map((question) => formatAnswerCell(question, answers)),
+    ]);
+  }
+}
+
+/** Shuffles the ids once and reads the texts by id, since `listTexts` sorts again for each page. */
+async function* generateTextRows(database, surveyId, question) {
+  const { ids } = await database.queryRow(
+    `SELECT ARRAY(SELECT id FROM survey_responses WHERE survey_id = $1 AND answers ? $2
+                  ORDER BY gen_random_uuid()) AS ids`,
+    [surveyId, question.id],
+  );
+  for (let offset = 0; offset < ids.length; offset += EXPORT_BATCH_SIZE) {
+    const rows = await database.queryRows(
+      `SELECT answers ->> $2 AS text
+       FROM unnest($1::uuid[]) WITH ORDINALITY listed (id, position)
+       JOIN survey_responses USING (id) ORDER BY listed.position`,
+      [ids.slice(offset, offset + EXPORT_BATCH_SIZE), question.id],
+    );
+    yield rows.map(({ text }) => [question.text, text, 1]);
+  }
+}
+
+async function* generateTotalRows(database, survey) {
+  const { questions } = await readResults(database, survey, { includesPeople: false });
+  for (const question of questions) {
+    if (question.kind === "text") yield* generateTextRows(database, survey.id, question);
+    else yield question.totals.map(({ value, count }) => [question.text, value, count]);
+  }
+}
+
+/** The CSV content of `survey`: totals and shuffled texts if it is anonymous, else a row a person. */
+export function createResultExport(database, survey) {
+  if (survey.anonymous) {
+    return {
+      title: survey.title,
+      header: ["Question", "Answer", "Count"],
+      rowBatches: generateTotalRows(database, survey),
+    };
+  }
+  return {
+    title: survey.title,
+    header: ["Name", "Answered at", ...survey.questions.map(({ text }) => text)],
+    rowBatches: generateResponseRows(database, survey),
+  };
+}
