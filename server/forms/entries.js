@@ -1,0 +1,88 @@
+import { ApiError, ERRORS } from "../../common/errors.js";
+import { FORM_ERRORS } from "../../common/forms.js";
+import { createAnswersInputSchema, getPhotoIds } from "../../common/questions.js";
+import { createFieldError, parseInput } from "../../common/validation.js";
+import { requireFound } from "../lib/errors.js";
+import { setHeldMedia } from "../media/holders.js";
+import { notifyUsers } from "../notifications/notify.js";
+import { findEntry, insertEntry, updateEntryState } from "./entryQueries.js";
+import { findForm, findFormVersion, lockFormForShare } from "./queries.js";
+
+function emitEntryChange(transaction, realtime, userIds) {
+  transaction.afterCommit(() => realtime.emitChange({ userIds }, ["forms", "entries"]));
+}
+
+/** Attaches the photos one field at a time, so that an error names the field that caused it. */
+async function attachPhotos(transaction, { id, userId, answers }, fields) {
+  const holder = { type: "formEntry", id };
+  const mediaIds = [];
+  for (const field of fields) {
+    if (field.kind !== "photo" || !answers[field.id]) continue;
+    const path = `answers.${field.id}`;
+    mediaIds.push(...answers[field.id]);
+    const files = await setHeldMedia(transaction, { holder, mediaIds, userId, path });
+    if (!files.every((file) => file.mimeType.startsWith("image/"))) {
+      throw createFieldError(path, { code: "image_required", message: "Choose a picture" });
+    }
+  }
+}
+
+/**
+ * Stores the answers in the request `body` as entry `id`. They are checked against `formVersion`, by
+ * default the current one, since a form can be edited while an entry waits in an outbox.
+ */
+export async function submitEntry(
+  transaction,
+  realtime,
+  { id, userId, formId, formVersion, body },
+) {
+  await lockFormForShare(transaction, formId);
+  const form = requireFound(await findForm(transaction, userId, formId));
+  if (form.state === "closed") throw new ApiError(FORM_ERRORS.form_closed);
+  if (!form.canSubmit) throw new ApiError(ERRORS.forbidden);
+  const version = formVersion ?? form.version;
+  const wording = await findFormVersion(transaction, formId, version);
+  if (!wording) throw createFieldError("formVersion");
+
+  const { answers } = parseInput(createAnswersInputSchema(wording.fields), body);
+  const photoIds = [...new Set(getPhotoIds(wording.fields, answers))];
+  const entry = { id, formId, formVersion: version, userId, answers, photoIds };
+  await insertEntry(transaction, entry);
+  await attachPhotos(transaction, entry, wording.fields);
+  await notifyUsers(transaction, realtime, {
+    userIds: [form.ownerId],
+    kind: "formEntrySubmitted",
+    target: { type: "formEntry", id },
+    actorId: userId,
+    title: form.title,
+  });
+  emitEntryChange(transaction, realtime, [userId, form.ownerId]);
+}
+
+/** Returns the entry, or throws 404. With `formId`, the entry must belong to that form. */
+export async function requireEntry(database, { userId, entryId, formId }) {
+  const entry = requireFound(await findEntry(database, userId, entryId));
+  if (formId && entry.formId !== formId) throw new ApiError(ERRORS.not_found);
+  return entry;
+}
+
+/** Marks an entry as handled or reopens it, and returns the changed entry. */
+export async function changeEntry(transaction, realtime, { userId, entryId, formId, changes }) {
+  await lockFormForShare(transaction, formId);
+  const { canHandle } = await requireEntry(transaction, { userId, entryId, formId });
+  if (!canHandle) throw new ApiError(ERRORS.forbidden);
+  await updateEntryState(transaction, entryId, { ...changes, handlerId: userId });
+  const entry = await findEntry(transaction, userId, entryId);
+  if (entry.state === "handled") {
+    await notifyUsers(transaction, realtime, {
+      userIds: [entry.userId],
+      kind: "formEntryHandled",
+      target: { type: "formEntry", id: entryId },
+      occurrence: entry.handledAt.toISOString(),
+      actorId: userId,
+      title: entry.formTitle,
+    });
+  }
+  emitEntryChange(transaction, realtime, [userId, entry.userId]);
+  return entry;
+}
