@@ -1,20 +1,11 @@
-import { once } from "node:events";
-import net from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createProxyMiddleware } from "http-proxy-middleware";
 import { spawnExpo } from "../scripts/expo.js";
 import { StartupError } from "../server/lib/errors.js";
+import { findFreePort } from "./ports.js";
 
 const METRO_PATH = /^\/(app|assets|_expo|hot|message|symbolicate)(\/|$)|\.(bundle|map)$/;
 const POLL_INTERVAL_MS = 250;
-
-export async function findFreePort() {
-  const server = net.createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
 
 /** Metro for the Expo project in dev/, and the proxy that passes the app's requests on to it. */
 export async function createMetro() {

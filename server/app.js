@@ -14,6 +14,7 @@ import {
   setSecurityHeaders,
   validateIdParameter,
 } from "./lib/middleware.js";
+import { createWriteLimiter } from "./lib/rateLimits.js";
 import { registerMedia } from "./media/routes.js";
 import { registerNews } from "./news/routes.js";
 import { registerNotifications } from "./notifications/routes.js";
@@ -65,7 +66,7 @@ export function createApp(services) {
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   registerPublicAuth(app, services);
 
-  app.use(createAuthenticator(database));
+  app.use(createAuthenticator(database), createWriteLimiter());
   for (const registerArea of AREAS) registerArea(app, services);
 
   app.use(() => {

@@ -7,16 +7,36 @@ import { authenticateToken } from "./auth/authentication.js";
 import { connectDatabase, migrateDatabase } from "./lib/database.js";
 import { StartupError } from "./lib/errors.js";
 import { createJobs } from "./lib/jobs.js";
+import { holdProcessLock } from "./lib/processLock.js";
 import { createRealtime } from "./lib/realtime.js";
+import { connectRedis } from "./lib/redis.js";
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_SWEEP_INTERVAL_MS = 50;
+const HTTP_OPTIONS = {
+  // Node's five minutes would cut off a 100 MB upload on a slow link.
+  requestTimeout: 60 * 60_000,
+  // Above the 60 seconds after which proxies usually drop an idle connection.
+  keepAliveTimeout: 65_000,
+};
 
 async function createHttpServer(tls, app) {
-  if (!tls) return http.createServer(app);
+  if (!tls) return http.createServer(HTTP_OPTIONS, app);
   try {
     const [cert, key] = await Promise.all([readFile(tls.certFile), readFile(tls.keyFile)]);
-    return https.createServer({ cert, key }, app);
+    return https.createServer({ ...HTTP_OPTIONS, cert, key }, app);
   } catch (error) {
     throw new StartupError(`TLS_CERT_FILE or TLS_KEY_FILE is not usable (${error.message}).`);
   }
+}
+
+/** Closes the sockets and the listener, and gives requests in flight time to finish. */
+async function closeConnections(io, httpServer) {
+  const idleSweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+  const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await io.close();
+  clearInterval(idleSweep);
+  clearTimeout(deadline);
 }
 
 /**
@@ -25,16 +45,19 @@ async function createHttpServer(tls, app) {
  */
 export async function startServer(entryServices) {
   const { settings, logger } = entryServices;
+  const releaseProcessLock = await holdProcessLock(settings, logger);
   await migrateDatabase(settings.databaseUrl, logger);
   await mkdir(settings.mediaDirectory, { recursive: true });
 
   const database = connectDatabase(settings.databaseUrl, logger);
   const jobs = createJobs(database, logger);
+  const redis = settings.redisUrl && (await connectRedis(settings.redisUrl, logger));
   const realtime = createRealtime({
+    redis,
     authenticateToken: (token) => authenticateToken(database, token),
     logger,
   });
-  const services = { ...entryServices, database, jobs, realtime };
+  const services = { ...entryServices, database, jobs, realtime, redis };
   const app = createApp(services);
   const httpServer = await createHttpServer(settings.tls, app);
   realtime.io.attach(httpServer);
@@ -42,9 +65,11 @@ export async function startServer(entryServices) {
   await once(httpServer.listen(settings.port, settings.host), "listening");
 
   async function stop() {
-    await realtime.io.close();
+    await closeConnections(realtime.io, httpServer);
     await jobs.stop();
     await database.close();
+    redis?.destroy();
+    await releaseProcessLock();
   }
 
   return { app, services, httpServer, port: httpServer.address().port, stop };

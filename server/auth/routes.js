@@ -1,6 +1,7 @@
 import { AUTH_ERRORS, loginInputSchema, passwordInputSchema } from "../../common/auth.js";
 import { ApiError, ERRORS } from "../../common/errors.js";
 import { createFieldError, parseInput } from "../../common/validation.js";
+import { createRateLimit } from "../lib/rateLimits.js";
 import { findCurrentUser } from "../people/queries.js";
 import { clearSessionCookie, setSessionCookie } from "./authentication.js";
 import { verifyWithLockout } from "./lockout.js";
@@ -14,14 +15,28 @@ import {
 } from "./queries.js";
 import { createSession, endSession, endUserSessions } from "./sessions.js";
 
-export function registerPublicAuth(app, { database }) {
+// Only failures count, so a whole site behind one address can sign in at the change of shift.
+export const MAX_LOGIN_FAILURES_PER_MINUTE = 600;
+
+export function registerPublicAuth(app, { database, redis }) {
+  const failureLimit = createRateLimit({
+    name: "loginFailures",
+    maxCount: MAX_LOGIN_FAILURES_PER_MINUTE,
+    windowSeconds: 60,
+    redis,
+  });
+
   app.post("/auth/login", async (request, response) => {
     const { username, password, keepSignedIn } = parseInput(loginInputSchema, request.body);
+    await failureLimit.requireCapacity(request.ip);
     const credentials = await findCredentialsByUsername(database, username);
     const isCorrect = await verifyWithLockout(database, username, () =>
       verifyPassword(credentials?.passwordHash, password),
     );
-    if (!isCorrect) throw new ApiError(AUTH_ERRORS.invalid_credentials);
+    if (!isCorrect) {
+      await failureLimit.countEvent(request.ip);
+      throw new ApiError(AUTH_ERRORS.invalid_credentials);
+    }
     if (credentials.isPasswordExpired) throw new ApiError(AUTH_ERRORS.temporary_password_expired);
 
     const token = await database.runTransaction(async (transaction) => {

@@ -40,8 +40,10 @@ export function createErrorHandler(logger) {
   // Express recognises an error handler by its four parameters.
   return (error, request, response, _next) => {
     const apiError = toApiError(error, logger);
-    if (response.headersSent) response.destroy();
-    else response.status(apiError.status).type("json").json(apiError);
+    if (response.headersSent) return response.destroy();
+    const { retryAfterSeconds } = apiError.details;
+    if (retryAfterSeconds) response.setHeader("Retry-After", retryAfterSeconds);
+    response.status(apiError.status).type("json").json(apiError);
   };
 }
 

@@ -4,8 +4,11 @@ import { useTranslation } from "react-i18next";
 import { confirmAction } from "../libs/confirmation";
 import { blockReload } from "../libs/releases";
 
-/** Asks before the screen closes while `isDirty`. Call the returned function after saving. */
-export default function useDiscardGuard(isDirty) {
+/**
+ * Asks before the screen closes while `isDirty`; `question` overrides the wording. Call the returned
+ * function after saving.
+ */
+export default function useDiscardGuard(isDirty, question) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -19,6 +22,7 @@ export default function useDiscardGuard(isDirty) {
         message: t("common.discardChangesMessage"),
         confirmLabel: t("common.discard"),
         isDestructive: true,
+        ...question,
       }));
     if (shouldLeave) navigation.dispatch(data.action);
   });

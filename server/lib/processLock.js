@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import pg from "pg";
+import { StartupError } from "./errors.js";
+
+const LOCK_ID = 7_002;
+// Long enough for PostgreSQL to notice that the previous process has exited.
+const LOCK_TIMEOUT_MS = 3000;
+const RECONNECT_DELAY_MS = 1000;
+const LOCK_NOT_AVAILABLE = "55P03";
+
+async function connectAndLock({ databaseUrl, redisUrl }) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    application_name: "everyhand",
+    lock_timeout: LOCK_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A lost connection also emits "end", which holdProcessLock handles.
+  client.on("error", () => {});
+  try {
+    await client.connect();
+    // Releases the lock of a host that lost power within a minute instead of two hours.
+    await client.query("SET tcp_keepalives_idle = 10; SET tcp_keepalives_interval = 5");
+    const lockFunction = redisUrl ? "pg_advisory_lock_shared" : "pg_advisory_lock";
+    await client.query(`SELECT ${lockFunction}($1)`, [LOCK_ID]);
+    return client;
+  } catch (error) {
+    await client.end();
+    if (error.code !== LOCK_NOT_AVAILABLE) throw error;
+    throw new StartupError(
+      "Another server process uses this database; to run several, set REDIS_URL on each.",
+    );
+  }
+}
+
+/**
+ * Holds an advisory lock that is exclusive without `settings.redisUrl`, because processes that
+ * share no Redis would silently miss each other's events. Resolves to a function that releases it.
+ */
+export async function holdProcessLock(settings, logger) {
+  let client;
+  let isReleased = false;
+
+  async function acquireLock() {
+    client = await connectAndLock(settings);
+    client.once("end", reacquireLock);
+    if (isReleased) await client.end();
+  }
+
+  async function reacquireLock() {
+    while (!isReleased) {
+      try {
+        return await acquireLock();
+      } catch (error) {
+        if (error instanceof StartupError) {
+          logger.fatal(error.message);
+          process.exit(1);
+        }
+        await sleep(RECONNECT_DELAY_MS);
+      }
+    }
+  }
+
+  await acquireLock();
+  return async function releaseLock() {
+    isReleased = true;
+    await client.end();
+  };
+}
