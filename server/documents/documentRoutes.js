@@ -10,6 +10,7 @@ import { requireRole } from "../lib/access.js";
 import { requireFound } from "../lib/errors.js";
 import { createOnce } from "../lib/idempotency.js";
 import { buildPage, parsePage } from "../lib/paging.js";
+import { INDEX_FILE_JOB } from "../search/fileIndex.js";
 import { moveDocumentToBin, purgeDocuments, restoreDocument } from "./binQueries.js";
 import { createChangeAnnouncer } from "./changeEvents.js";
 import {
@@ -34,7 +35,7 @@ function getListOrder({ state, sort, folderId }) {
   return sort ?? (folderId ? "title" : "updated");
 }
 
-export function registerDocumentRoutes(app, { database, realtime }) {
+export function registerDocumentRoutes(app, { database, jobs, realtime }) {
   const requireEditor = requireRole("editor");
   const announceChange = createChangeAnnouncer(realtime, ["documents", "files"]);
   const announceTreeChange = createChangeAnnouncer(realtime, ["documents", "folders"]);
@@ -46,6 +47,10 @@ export function registerDocumentRoutes(app, { database, realtime }) {
       await announceChange(transaction, document.folderId);
       await write(transaction, document);
     });
+  }
+
+  function enqueueIndexing(transaction, mediaId) {
+    return jobs.enqueue(transaction, INDEX_FILE_JOB, { mediaId });
   }
 
   async function requireDocument({ user, params }) {
@@ -74,6 +79,7 @@ export function registerDocumentRoutes(app, { database, realtime }) {
     const claim = { id: input.id, type: "document", userId };
     const documentId = await createOnce(database, claim, async (transaction, id) => {
       await createDocument(transaction, userId, { ...input, id });
+      await enqueueIndexing(transaction, input.mediaId);
       await announceChange(transaction, input.folderId);
     });
     response.status(201).json(requireFound(await findDocument(database, userId, documentId)));
@@ -83,6 +89,7 @@ export function registerDocumentRoutes(app, { database, realtime }) {
     const changes = parseInput(documentChangesSchema, request.body);
     await writeDocument(request, {}, async (transaction, document) => {
       await changeDocument(transaction, request.user.id, document, changes);
+      if (changes.mediaId) await enqueueIndexing(transaction, changes.mediaId);
       if (changes.folderId) await announceChange(transaction, changes.folderId);
     });
     response.json(await requireDocument(request));
@@ -119,6 +126,7 @@ export function registerDocumentRoutes(app, { database, realtime }) {
     const versionId = await createOnce(database, claim, async (transaction, id) => {
       const document = await requireWritableDocument(transaction, userId, request.params.id);
       await addVersion(transaction, userId, document, { ...input, id });
+      await enqueueIndexing(transaction, input.mediaId);
       await announceChange(transaction, document.folderId);
     });
     const document = await requireDocument(request);
