@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import Search from "lucide-react-native/icons/search";
+import { useTranslation } from "react-i18next";
+import IconButton from "../IconButton";
+
+export default function SearchButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Search}
+      label={t("search.title")}
+      onPress={() => navigation.navigate("Search")}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import FileText from "lucide-react-native/icons/file-text";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import { View } from "react-native";
+import { formatDay, formatTimestamp } from "../../helpers/format";
+import useOpenEntity from "../../hooks/useOpenEntity";
+import AppText from "../AppText";
+import Avatar from "../Avatar";
+import IconTile from "../IconTile";
+import Touchable from "../Touchable";
+import HighlightedText from "./HighlightedText";
+
+const TILES_BY_TYPE = {
+  post: { icon: Newspaper, tone: "brand" },
+  document: { icon: FileText, tone: "info" },
+  event: { icon: CalendarDays, tone: "success" },
+};
+
+function formatResultDate({ date, allDay }) {
+  // An all-day event starts at midnight UTC, and has that date in every time zone.
+  return allDay ? formatDay(date.split("T")[0]) : formatTimestamp(date);
+}
+
+export default function SearchResultRow({ result, search }) {
+  const openEntity = useOpenEntity();
+  const target = result.type === "message" ? { type: "chat", id: result.chatId } : result;
+  return (
+    <Touchable
+      className="mx-4 mt-2 min-h-16 flex-row items-center gap-3 rounded-xl bg-surface p-3"
+      onPress={() => openEntity(target, result)}
+    >
+      {result.person ? (
+        <Avatar person={result.person} />
+      ) : (
+        <IconTile {...TILES_BY_TYPE[result.type]} />
+      )}
+      <View className="flex-1">
+        <View className="flex-row items-baseline gap-2">
+          <HighlightedText
+            text={result.title}
+            search={search}
+            variant="strong"
+            numberOfLines={2}
+            className="flex-1"
+          />
+          {Boolean(result.date) && (
+            <AppText variant="caption" tone="muted">
+              {formatResultDate(result)}
+            </AppText>
+          )}
+        </View>
+        {result.snippet !== "" && (
+          <HighlightedText
+            text={result.snippet}
+            search={search}
+            variant="small"
+            tone="muted"
+            numberOfLines={2}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,2 @@
+/** React Native delivers no hardware key events outside text inputs. */
+export default function useSearchKeys() {}
