@@ -2,8 +2,10 @@ import { fileURLToPath } from "node:url";
 import { runCommand } from "../server/lib/errors.js";
 import { createLogger } from "../server/lib/logger.js";
 import { startServer } from "../server/start.js";
+import { createLocalTranslator } from "../server/translation/engine/localTranslator.js";
 import { createDatabase, getDatabaseUrl } from "./database.js";
 import { createMetro } from "./metro.js";
+import { downloadSampleModels } from "./models.js";
 import { loadSampleCompany } from "./samples/index.js";
 import { SAMPLE_PASSWORD, STAFF, TEST_USERNAMES } from "./samples/staff.js";
 
@@ -37,10 +39,14 @@ for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.e
 
 await runCommand(async () => {
   const settings = await readDevSettings(process.env);
+  // Runs in the background; only translation waits for it.
+  downloadSampleModels(settings.modelsDirectory, process.env);
   const metro = await createMetro();
+  const logger = createLogger(process.env.LOG_LEVEL || "warn");
   const server = await startServer({
     settings,
-    logger: createLogger(process.env.LOG_LEVEL || "warn"),
+    logger,
+    translator: createLocalTranslator({ modelsDirectory: settings.modelsDirectory, logger }),
     mountWebApp: (app) => app.use(metro.proxy),
   });
   server.httpServer.on("upgrade", metro.proxy.upgrade);

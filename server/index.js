@@ -3,6 +3,7 @@ import { createLogger } from "./lib/logger.js";
 import { readSettings } from "./lib/settings.js";
 import { serveWebBuild } from "./lib/webApp.js";
 import { startServer } from "./start.js";
+import { createLocalTranslator } from "./translation/engine/localTranslator.js";
 
 await runCommand(async () => {
   const settings = readSettings(process.env);
@@ -10,6 +11,7 @@ await runCommand(async () => {
   const server = await startServer({
     settings,
     logger,
+    translator: createLocalTranslator({ modelsDirectory: settings.modelsDirectory, logger }),
     mountWebApp: (app) => serveWebBuild(app, settings.webDirectory),
   });
   logger.info({ host: settings.host, port: server.port }, "Listening");

@@ -65,6 +65,8 @@ export async function startServer(entryServices) {
   await once(httpServer.listen(settings.port, settings.host), "listening");
 
   async function stop() {
+    // Requests and jobs that wait for a translation would delay the steps below.
+    services.translator.stop();
     await closeConnections(realtime.io, httpServer);
     await jobs.stop();
     await database.close();

@@ -1,3 +1,4 @@
+import { sanitizeRichText } from "../lib/richText.js";
 import { findTranslations, hashText, saveTranslations } from "./queries.js";
 
 function hashSource(text, { format, sourceLanguage, mentionedNames }) {
@@ -5,19 +6,22 @@ function hashSource(text, { format, sourceLanguage, mentionedNames }) {
   return hashText(JSON.stringify([text, format, sourceLanguage, namesInText.sort()]));
 }
 
+const sanitizeTexts = (texts, format) => (format === "html" ? texts.map(sanitizeRichText) : texts);
+
 /** Puts the cache in front of `translator`, and merges identical concurrent requests. */
 export function createCachedTranslator(database, translator) {
   const pendingRequests = new Map();
 
   async function loadTranslations(sourceTextByHash, options) {
-    const { targetLanguage } = options;
+    const { format, targetLanguage } = options;
     const sourceHashes = [...sourceTextByHash.keys()];
     const translationByHash = await findTranslations(database, sourceHashes, targetLanguage);
     const missingHashes = sourceHashes.filter((sourceHash) => !translationByHash.has(sourceHash));
     if (missingHashes.length === 0) return translationByHash;
 
     const sourceTexts = missingHashes.map((sourceHash) => sourceTextByHash.get(sourceHash));
-    const translatedTexts = await translator.translateTexts(sourceTexts, options);
+    const outputs = await translator.translateTexts(sanitizeTexts(sourceTexts, format), options);
+    const translatedTexts = sanitizeTexts(outputs, format);
     const entries = missingHashes.map((sourceHash, index) => ({
       sourceHash,
       sourceText: sourceTexts[index],
@@ -33,7 +37,9 @@ export function createCachedTranslator(database, translator) {
    * targetLanguage, mentionedNames, isBackground? }`.
    */
   async function translateTexts(texts, { isBackground = false, ...options }) {
-    if (options.sourceLanguage === options.targetLanguage) return texts;
+    if (options.sourceLanguage === options.targetLanguage) {
+      return sanitizeTexts(texts, options.format);
+    }
     const sourceHashes = texts.map((text) => hashSource(text, options));
     const requestKey = [options.targetLanguage, ...sourceHashes].join();
     if (!pendingRequests.has(requestKey)) {

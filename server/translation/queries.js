@@ -46,3 +46,25 @@ export async function deleteTranslations(transaction, texts) {
 export async function deleteExpiredTranslations(database) {
   await database.queryRows("DELETE FROM translations WHERE expires_at <= now()");
 }
+
+export function findPublishedPost(database, postId) {
+  return database.queryRow(
+    `SELECT title, teaser, body_html, language, channels.audience_group_ids
+     FROM posts JOIN channels ON channels.id = posts.channel_id
+     WHERE posts.id = $1 AND is_post_published(state, publish_at)`,
+    [postId],
+  );
+}
+
+/** The base languages of the active users in `groupIds`, the most common first. */
+export async function listAudienceLanguages(database, groupIds) {
+  const rows = await database.queryRows(
+    `SELECT lower(split_part(coalesce(preferred_language, default_language), '-', 1)) AS language
+     FROM users JOIN companies ON companies.id = users.company_id
+     WHERE deactivated_at IS NULL
+       AND users.id IN (SELECT user_id FROM group_members WHERE group_id = ANY($1))
+     GROUP BY 1 ORDER BY count(*) DESC, 1`,
+    [groupIds],
+  );
+  return rows.map((row) => row.language);
+}

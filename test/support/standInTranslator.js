@@ -23,7 +23,7 @@ export function createStandInTranslator() {
     },
     listLanguages: async () =>
       LANGUAGES.map(({ code }) => ({ code, isSource: true, isTarget: true })),
-    stop: async () => {},
+    stop() {},
   };
   return translator;
 }

@@ -9,4 +9,5 @@ export default [
     expected: [401, 200, 200, 200, 200],
     prepare: () => ({ body: { texts: ["Guten Morgen", "Bis später"], targetLanguage: "en" } }),
   },
+  { route: "GET /translate/status", expected: [401, 403, 403, 403, 200] },
 ];

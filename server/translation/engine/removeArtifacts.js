@@ -1,0 +1,12 @@
+const LEADING_DASH = /^\s*[-–—]/u;
+const SINGLE_WORD = /^\s*\p{L}+[.!?]?\s*$/u;
+const REPEATED_WORD = /^(\s*)(\p{L}+)(?:,? \2)+(?=[.,!?]?\s*$)/iu;
+
+/**
+ * Removes what models add to very short `input`: a dialogue dash ("- Gracias."), and for a single
+ * word a repetition ("No, no") or a trailing comma ("Sí,").
+ */
+export function removeArtifacts(output, input) {
+  const text = LEADING_DASH.test(input) ? output : output.replace(/^- /, "");
+  return SINGLE_WORD.test(input) ? text.replace(REPEATED_WORD, "$1$2").replace(/,$/, "") : text;
+}
