@@ -6,6 +6,7 @@ import { idSchema, parseInput } from "../../common/validation.js";
 import { requireFound } from "../lib/errors.js";
 import { createOnce } from "../lib/idempotency.js";
 import { cleanUpMedia } from "./cleanup.js";
+import { servePdfViewer } from "./pdfViewer.js";
 import { processUpload } from "./processUpload.js";
 import { findUploadedFile, findVisibleFile, insertMediaFile } from "./queries.js";
 import { receiveUpload } from "./receiveUpload.js";
@@ -21,6 +22,7 @@ const downloadQuerySchema = z.object({ size: z.optional(z.enum(Object.keys(THUMB
 export function registerMedia(app, { database, jobs, settings }) {
   const storage = createMediaStorage(settings.mediaDirectory);
   jobs.register("media.cleanup", () => cleanUpMedia(database, storage), { cron: "40 2 * * *" });
+  servePdfViewer(app);
 
   async function requireVisibleFile(request) {
     return requireFound(await findVisibleFile(database, request.user.id, request.params.id));

@@ -1,11 +1,10 @@
 import { Image } from "expo-image";
 import { useSelector } from "react-redux";
 import { getMediaSource } from "../../libs/media/mediaSource";
-
-const FILL_STYLE = { width: "100%", height: "100%" };
+import { FILL_STYLE } from "./styles";
 
 /** A stored image, or a video's poster, that fills its parent. */
-export default function MediaImage({ mediaId, size, alt = "", contentFit = "cover" }) {
+export default function MediaImage({ mediaId, size, alt = "", contentFit = "cover", ...props }) {
   const keepSignedIn = useSelector((state) => state.session.keepSignedIn);
   return (
     <Image
@@ -15,6 +14,7 @@ export default function MediaImage({ mediaId, size, alt = "", contentFit = "cove
       contentFit={contentFit}
       accessibilityLabel={alt}
       style={FILL_STYLE}
+      {...props}
     />
   );
 }

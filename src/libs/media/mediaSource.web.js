@@ -1,6 +1,8 @@
+import { getMediaPath } from "./mediaPath";
+
 /** The browser authenticates with the session cookie. */
 export function getMediaSource(mediaId, size) {
-  return { uri: `/media/${mediaId}${size ? `?size=${size}` : ""}` };
+  return { uri: getMediaPath(mediaId, size) };
 }
 
 /** A page cannot clear the HTTP cache; the server's response headers govern it. */

@@ -1,6 +1,7 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import "./mocks/platform";
+import "./mocks/media";
 
 configure({ asyncUtilTimeout: 30_000 });
 

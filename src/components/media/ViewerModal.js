@@ -1,0 +1,23 @@
+import { Modal, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ToastHost from "../ToastHost";
+import ViewerHeader from "./ViewerHeader";
+
+/** A full-screen view of `file`, open while mounted. A Modal covers the app's own ToastHost. */
+export default function ViewerModal({ file, subtitle, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      aria-label={file.name}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 bg-scrim" style={{ paddingBottom: insets.bottom }}>
+        <ViewerHeader file={file} subtitle={subtitle} onClose={onClose} />
+        {children}
+        <ToastHost />
+      </View>
+    </Modal>
+  );
+}
