@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import { createCheck, createTextSchema, languageSchema } from "./validation.js";
 
-function isTimeZone(timeZone) {
+export function isTimeZone(timeZone) {
   try {
     new Intl.DateTimeFormat("en", { timeZone });
     return true;
@@ -14,4 +14,11 @@ export const companyInputSchema = z.object({
   name: createTextSchema(100),
   defaultLanguage: languageSchema,
   timeZone: z.string().check(createCheck(isTimeZone, { code: "invalid" })),
+});
+
+export const companySchema = z.looseObject({
+  id: z.string(),
+  name: z.string(),
+  defaultLanguage: z.string(),
+  timeZone: z.string(),
 });

@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 import * as z from "zod/mini";
-import { usernameSchema } from "../../common/auth.js";
+import { newUsernameSchema } from "../../common/admin.js";
 import { companyInputSchema } from "../../common/company.js";
 import { validateInput } from "../../common/validation.js";
 import { createCompany } from "../admin/createCompany.js";
@@ -14,7 +14,7 @@ const USAGE =
 
 const optionsSchema = z.object({
   name: companyInputSchema.shape.name,
-  admin: usernameSchema,
+  admin: newUsernameSchema,
   language: companyInputSchema.shape.defaultLanguage,
   "time-zone": companyInputSchema.shape.timeZone,
 });
