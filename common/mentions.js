@@ -9,6 +9,20 @@ export function findMentionSearch(text, caretIndex) {
   return match && { start: caretIndex - match[1].length - 1, search: match[1] };
 }
 
+function splitFoldedWords(text) {
+  return text
+    .normalize("NFD")
+    .replace(/\p{M}/gu, "")
+    .toLowerCase()
+    .split(/[\s-]+/);
+}
+
+/** Whether each word of `search` starts a word of `name`, ignoring letter case and accents. */
+export function matchesNameSearch(name, search) {
+  const nameWords = splitFoldedWords(name);
+  return splitFoldedWords(search).every((word) => nameWords.some((part) => part.startsWith(word)));
+}
+
 /** Splits `text` into `{ text, isMention }` segments at each "@" plus a name of `people`. */
 export function splitMentions(text, people) {
   if (people.length === 0) return [{ text, isMention: false }];

@@ -14,14 +14,22 @@ function getLinkProps(url) {
   return { href: url, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } };
 }
 
-/** Plain text that someone wrote, in its own direction, with web links and `mentions` marked. */
-export default function UserText({ text, mentions = NO_MENTIONS, linkTone = "brand", ...props }) {
+/**
+ * Plain text that someone wrote, in its own direction, with web links and `mentions` marked. Text
+ * inside a control needs `hasLinks={false}`.
+ */
+export default function UserText({
+  text,
+  mentions = NO_MENTIONS,
+  linkTone = "brand",
+  hasLinks = true,
+  ...props
+}) {
   const { i18n } = useTranslation();
-  const segments = useMemo(
-    () =>
-      splitLinks(text).flatMap((part) => (part.url ? part : splitMentions(part.text, mentions))),
-    [text, mentions],
-  );
+  const segments = useMemo(() => {
+    const parts = hasLinks ? splitLinks(text) : [{ text }];
+    return parts.flatMap((part) => (part.url ? part : splitMentions(part.text, mentions)));
+  }, [text, mentions, hasLinks]);
   const interfaceDirection = i18n.dir();
   const direction = getTextDirection(text) ?? interfaceDirection;
 

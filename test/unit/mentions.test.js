@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { filterMentionedPeople, findMentionSearch } from "../../common/mentions.js";
+import {
+  filterMentionedPeople,
+  findMentionSearch,
+  matchesNameSearch,
+} from "../../common/mentions.js";
 
 const findAtEnd = (text) => findMentionSearch(text, text.length);
 
@@ -20,4 +24,12 @@ test("a name that prefixes another is not mentioned by it", () => {
 test("a name with pattern characters is matched literally", () => {
   const people = [{ displayName: "J. (HR)" }];
   assert.deepEqual(filterMentionedPeople("@J. (HR) please", people), people);
+});
+
+test("a name search ignores letter case and accents", () => {
+  assert.ok(matchesNameSearch("Zoë Martin", "zoe"));
+});
+
+test("a name search needs a match for each of its words", () => {
+  assert.ok(!matchesNameSearch("Renée Alt", "Renée N"));
 });

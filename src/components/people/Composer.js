@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { filterMentionedPeople } from "../../../common/mentions";
-import { countCharacters } from "../../../common/text";
+import { countCharacters, getTextDirection } from "../../../common/text";
 import useMentionSearch from "../../hooks/people/useMentionSearch";
 import useColors from "../../hooks/useColors";
 import AppText from "../AppText";
@@ -13,6 +13,9 @@ import MentionPanel from "./MentionPanel";
 import PersonRow from "./PersonRow";
 
 export const EMPTY_COMPOSER_VALUE = { text: "", mentions: [] };
+
+// A browser moves the focus to a pressed button, which closes a phone's keyboard.
+const keepInputFocus = (event) => event.preventDefault();
 
 /**
  * The input for messages and comments, with the "@" picker and the send button. `value` is
@@ -30,13 +33,17 @@ export default function Composer({
   inputRef: outerRef,
   ...inputProps
 }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const colors = useColors();
   const innerRef = useRef(null);
   const inputRef = outerRef ?? innerRef;
-  const [caretIndex, setCaretIndex] = useState(0);
+  const [caretIndex, setCaretIndex] = useState(null);
   const [insertion, setInsertion] = useState(null);
-  const suggestions = useMentionSearch({ value, caretIndex, scope });
+  const suggestions = useMentionSearch({
+    value,
+    caretIndex: caretIndex ?? value.text.length,
+    scope,
+  });
 
   const text = value.text.trim();
   const isTooLong = text.length > maxLength && countCharacters(text) > maxLength;
@@ -58,8 +65,7 @@ export default function Composer({
   }
 
   function runKeyCommand(key) {
-    const selectHighlighted = () =>
-      suggestions.isCurrent && selectPerson(suggestions.people[suggestions.highlightedIndex]);
+    const selectHighlighted = () => selectPerson(suggestions.people[suggestions.highlightedIndex]);
     const pickerCommands = {
       Enter: selectHighlighted,
       Tab: selectHighlighted,
@@ -102,6 +108,7 @@ export default function Composer({
           onChangeText={(nextText) => onChange({ ...value, text: nextText })}
           onSelectionChange={(event) => setCaretIndex(event.nativeEvent.selection.end)}
           onKeyCommand={runKeyCommand}
+          style={{ writingDirection: getTextDirection(text) ?? i18n.dir() }}
           className="max-h-36 min-h-11 flex-1 rounded-3xl bg-field px-4 py-2.5 font-regular text-[16px] text-content"
           {...inputProps}
         />
@@ -112,6 +119,7 @@ export default function Composer({
           label={t("common.send")}
           disabled={!canSend}
           onPress={sendValue}
+          onMouseDown={keepInputFocus}
         />
       </View>
     </View>

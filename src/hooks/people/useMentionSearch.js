@@ -1,6 +1,10 @@
 import { useState } from "react";
 import { useDebounce } from "use-debounce";
-import { filterMentionedPeople, findMentionSearch } from "../../../common/mentions";
+import {
+  filterMentionedPeople,
+  findMentionSearch,
+  matchesNameSearch,
+} from "../../../common/mentions";
 import { SEARCH_DEBOUNCE_MS } from "../useSearchText";
 import { useCurrentUser } from "./useCurrentUser";
 import { usePeople } from "./usePeople";
@@ -14,16 +18,20 @@ export default function useMentionSearch({ value: { text, mentions }, caretIndex
   const match = findMentionSearch(text, caretIndex);
   const isCompleted = mentions.some((person) => match?.search.startsWith(`${person.displayName} `));
   const isActive = match !== null && !isCompleted && dismissedText !== text;
-  const [search] = useDebounce(isActive ? match.search.trim() : "", SEARCH_DEBOUNCE_MS);
-  const query = usePeople(search, scope, { enabled: isActive });
-  const people = isActive ? (query.data ?? []).filter(({ id }) => id !== currentUser.id) : [];
-  const highlightedIndex = highlight.search === search ? highlight.index : 0;
+  const search = isActive ? match.search.trim() : "";
+  const [debouncedSearch] = useDebounce(search, SEARCH_DEBOUNCE_MS);
+  const query = usePeople(debouncedSearch, scope, { enabled: isActive });
+  // Until the server answers, and while offline, the results of an earlier search are narrowed here.
+  const isCurrent = debouncedSearch === search && !query.isPlaceholderData;
+  const results = isActive ? (query.data ?? []).filter(({ id }) => id !== currentUser.id) : [];
+  const prefixMatches = results.filter((person) => matchesNameSearch(person.displayName, search));
+  const people = isCurrent ? [...new Set([...prefixMatches, ...results])] : prefixMatches;
+  const hasHighlight = highlight.search === search && highlight.index < people.length;
+  const highlightedIndex = hasHighlight ? highlight.index : 0;
 
   return {
     people,
     highlightedIndex,
-    // False while `people` still answers an earlier search.
-    isCurrent: search === match?.search.trim() && !query.isPlaceholderData,
     dismiss: () => setDismissedText(text),
     moveHighlight(step) {
       setHighlight({ search, index: (highlightedIndex + step + people.length) % people.length });

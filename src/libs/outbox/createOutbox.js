@@ -54,7 +54,8 @@ export function createOutbox(options) {
       if (abortController.signal.aborted) return;
       const internalErrorCount = (write.internalErrorCount ?? 0) + (error.status === 500 ? 1 : 0);
       if (isRefusal(error) || internalErrorCount >= MAX_INTERNAL_ERRORS) {
-        await queue.update(write.id, { state: "failed", error: error.toJSON() });
+        if (write.isDisposable) await queue.remove(write.id);
+        else await queue.update(write.id, { state: "failed", error: error.toJSON() });
         onSettled(write, { state: "failed", error });
         return;
       }

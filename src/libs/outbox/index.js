@@ -92,6 +92,7 @@ export function closeOutbox() {
 /**
  * Queues a write and resolves to its id once it is persisted. docs/architecture.md describes the
  * fields: `{ kind, orderKey, request, files?, invalidates?, summary?, editRoute?, context? }`.
+ * `isDisposable` marks a write that holds no input, such as a read marker; a refusal drops it.
  */
 export async function enqueueWrite({ id = createId(), ...write }) {
   try {
