@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { defineErrors } from "./errors.js";
-import { mentionsSchema } from "./people.js";
+import { mentionsSchema, personSchema } from "./people.js";
 import { createCheck, createIdListSchema, createTextSchema, idSchema } from "./validation.js";
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -12,7 +12,7 @@ export const CHAT_ERRORS = defineErrors({
   not_chat_member: [404, "You are not a member of this chat"],
 });
 
-export const chatTitleSchema = createTextSchema(100);
+const chatTitleSchema = createTextSchema(100);
 const memberIdsSchema = createIdListSchema(MAX_CHAT_MEMBERS);
 const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH, { allowEmpty: true });
 
@@ -21,6 +21,11 @@ export const chatInputSchema = z.object({
   kind: z.enum(["direct", "group"]),
   memberIds: memberIdsSchema,
   title: z.nullish(chatTitleSchema),
+});
+
+export const groupChatFormSchema = z.object({
+  title: chatTitleSchema,
+  members: z.array(personSchema).check(z.minLength(1), z.maxLength(MAX_CHAT_MEMBERS)),
 });
 
 export const chatChangesSchema = z.partial(

@@ -1,4 +1,3 @@
-import { toApiError } from "../lib/errors.js";
 import { getUserRoom } from "../lib/realtime.js";
 import { listChatIds } from "./memberQueries.js";
 
@@ -9,7 +8,7 @@ const CHATS_QUERY_KEY = ["chats"];
 export const getChatRoom = (chatId) => ROOM_PREFIX + chatId;
 
 /** Keeps every socket in the rooms of its user's chats, so that a send needs no member list. */
-export function createChatRooms({ database, realtime, settings, logger }) {
+export function createChatRooms({ database, realtime, settings }) {
   const { io } = realtime;
   // socketsJoin and socketsLeave do not reach a socket in its handshake, so it reads again instead.
   const handshakes = new Set();
@@ -66,8 +65,6 @@ export function createChatRooms({ database, realtime, settings, logger }) {
   }
 
   io.on(MEMBERSHIP_EVENT, invalidateHandshakes);
-  io.use((socket, next) =>
-    joinChatRooms(socket).then(next, (error) => next(toApiError(error, logger))),
-  );
+  realtime.addHandshakeStep(joinChatRooms);
   return { addUsers, removeUser, emitChatChange };
 }

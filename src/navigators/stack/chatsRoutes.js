@@ -1,1 +1,25 @@
-export default [];
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { useUnreadMessageCount } from "../../hooks/chats/useChatList";
+import createLazyScreens from "./createLazyScreens";
+
+const getScreen = createLazyScreens(() => import("../../screens/chats"));
+const ChatsScreen = getScreen("ChatsScreen");
+
+function createRoute(name, path) {
+  return { name, path, parent: "Chats", component: getScreen(`${name}Screen`) };
+}
+
+export default [
+  {
+    name: "Chats",
+    path: "chats",
+    component: ChatsScreen,
+    tab: { icon: MessageCircle, labelKey: "tabs.chats", useBadgeCount: useUnreadMessageCount },
+  },
+  { name: "Chat", path: "chats/:id", parent: "Chats", component: ChatsScreen },
+  createRoute("NewChat", "chats/new"),
+  createRoute("NewGroupChat", "chats/new-group"),
+  createRoute("DirectChat", "chats/with/:userId"),
+  createRoute("ChatDetails", "chats/:id/details"),
+  createRoute("ChatMedia", "chats/:id/media"),
+];

@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import MessageCirclePlus from "lucide-react-native/icons/message-circle-plus";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import useChatList from "../../hooks/chats/useChatList";
+import EmptyState from "../EmptyState";
+import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
+import PagedList from "../PagedList";
+import ChatRow from "./ChatRow";
+
+export default function ChatList({ selectedId, onSelect }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { query, chats } = useChatList();
+  return (
+    <View className="flex-1">
+      <PagedList
+        query={query}
+        items={chats}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        empty={
+          <EmptyState
+            icon={MessageCircle}
+            title={t("chats.emptyTitle")}
+            hint={t("chats.emptyHint")}
+          />
+        }
+        renderItem={(chat) => (
+          <ChatRow chat={chat} isSelected={chat.id === selectedId} onPress={() => onSelect(chat)} />
+        )}
+      />
+      <FloatingButton
+        icon={MessageCirclePlus}
+        label={t("chats.newChat")}
+        onPress={() => navigation.navigate("NewChat")}
+      />
+    </View>
+  );
+}

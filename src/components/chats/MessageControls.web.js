@@ -1,0 +1,54 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Reply from "lucide-react-native/icons/reply";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { joinClasses } from "../../helpers/classNames";
+import useLayout from "../../hooks/useLayout";
+import IconButton from "../IconButton";
+
+const touchScreenQuery = window.matchMedia("(pointer: coarse)");
+
+/** The line that holds a bubble. Its actions show on hover or focus, and on a long touch. */
+export default function MessageControls({ isOwn, isEnabled, onOpenActions, onReply, children }) {
+  const { t } = useTranslation();
+  const { hasRail } = useLayout();
+  const lineClasses = joinClasses("group", isOwn ? "flex-row-reverse" : "flex-row");
+  const buttons = isEnabled && (
+    <View className="-my-1 flex-row self-center opacity-0 focus-within:opacity-100 group-hover:opacity-100">
+      {hasRail && (
+        <IconButton
+          isDirectional
+          icon={Reply}
+          tone="muted"
+          label={t("chats.reply")}
+          onPress={onReply}
+        />
+      )}
+      <IconButton
+        icon={Ellipsis}
+        tone="muted"
+        label={t("chats.messageActions")}
+        onPress={onOpenActions}
+      />
+    </View>
+  );
+
+  if (!touchScreenQuery.matches) {
+    return (
+      <View className={lineClasses}>
+        {children}
+        {buttons}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      tabIndex={-1}
+      className={joinClasses(lineClasses, "select-none")}
+      onLongPress={onOpenActions}
+    >
+      {children}
+      {buttons}
+    </Pressable>
+  );
+}

@@ -1,0 +1,111 @@
+import { FlashList } from "@shopify/flash-list";
+import ChevronsDown from "lucide-react-native/icons/chevrons-down";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import useIsOnline from "../../hooks/useIsOnline";
+import AppText from "../AppText";
+import Button from "../Button";
+import IconButton from "../IconButton";
+
+// In viewport heights.
+const FOLLOW_THRESHOLD = 0.25;
+const TARGET_VIEW_POSITION = 0.3;
+
+const getRowKey = (row) => row.message.id;
+const getRowType = (row) => (row.message.attachmentIds.length > 0 ? "media" : "text");
+
+function PagingState({ paging, label }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!paging.hasMore) return <View className="h-2" />;
+  return (
+    <View className="h-14 items-center justify-center">
+      {isOnline ? (
+        <Button
+          isCompact
+          variant="text"
+          label={label}
+          isBusy={paging.isLoading}
+          onPress={paging.loadPage}
+        />
+      ) : (
+        <AppText variant="small" tone="muted" align="center">
+          {t("common.moreWhenOnline")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Pages in both directions, follows new messages while at the end, and scrolls to each `target`. */
+export default function MessageList({
+  listRef,
+  rows,
+  renderRow,
+  target,
+  targetIndex,
+  olderPaging,
+  newerPaging,
+  unreadCount,
+  onShowNewest,
+}) {
+  const { t } = useTranslation();
+  const hasTarget = targetIndex >= 0;
+  const [initialIndex] = useState(hasTarget ? targetIndex : undefined);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+
+  const scrollToTarget = useEffectEvent(() => {
+    listRef.current.scrollToIndex({
+      index: targetIndex,
+      viewPosition: TARGET_VIEW_POSITION,
+      animated: false,
+    });
+  });
+  useEffect(() => {
+    if (isLoaded && hasTarget) scrollToTarget();
+  }, [isLoaded, hasTarget, target]);
+
+  function trackScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
+    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsAwayFromEnd(endDistance > layoutMeasurement.height * FOLLOW_THRESHOLD);
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="messages"
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          animateAutoScrollToBottom: false,
+          autoscrollToBottomThreshold: newerPaging.hasMore ? undefined : FOLLOW_THRESHOLD,
+        }}
+        keyboardShouldPersistTaps="handled"
+        onLoad={() => setIsLoaded(true)}
+        onScroll={trackScroll}
+        onStartReachedThreshold={0.5}
+        onStartReached={olderPaging.loadPage}
+        onEndReached={newerPaging.loadPage}
+        ListHeaderComponent={<PagingState paging={olderPaging} label={t("chats.olderMessages")} />}
+        ListFooterComponent={<PagingState paging={newerPaging} label={t("common.loadMore")} />}
+      />
+      {(isAwayFromEnd || newerPaging.hasMore) && (
+        <View className="absolute bottom-3 end-3 rounded-full border border-border bg-surface">
+          <IconButton
+            icon={ChevronsDown}
+            label={t("chats.newestMessages")}
+            badgeCount={unreadCount}
+            onPress={onShowNewest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import ChatHeading from "../../components/chats/ChatHeading";
+import ChatList from "../../components/chats/ChatList";
+import ChatPane from "../../components/chats/ChatPane";
+import EmptyState from "../../components/EmptyState";
+import Header from "../../components/Header";
+import NotificationBell from "../../components/notifications/NotificationBell";
+import Screen from "../../components/Screen";
+import useLayout from "../../hooks/useLayout";
+
+/** Serves the routes Chats and Chat: the list or the chat, and both side by side when wide. */
+export default function ChatsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { id: chatId, sourceId, writeId } = route.params ?? {};
+  const title = t("tabs.chats");
+
+  function openChat({ id }) {
+    if (chatId) navigation.replaceParams({ id });
+    else navigation.navigate("Chat", { id });
+  }
+
+  const list = <ChatList selectedId={chatId} onSelect={openChat} />;
+  const heading = chatId && <ChatHeading key={chatId} chatId={chatId} />;
+  const pane = chatId && (
+    <ChatPane key={`${chatId}:${sourceId}`} chatId={chatId} sourceId={sourceId} writeId={writeId} />
+  );
+
+  if (!isWide) {
+    return (
+      <Screen title={title} center={heading} end={!chatId && <NotificationBell />}>
+        {pane ?? list}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} hasHeader={false}>
+      <View className="flex-1 flex-row">
+        <View className="w-[380px] border-e border-border">
+          <Header title={title} end={<NotificationBell />} />
+          {list}
+        </View>
+        <View className="flex-1">
+          {heading && (
+            <View className="min-h-14 justify-center border-b border-border bg-surface px-4">
+              {heading}
+            </View>
+          )}
+          {pane ?? (
+            <EmptyState
+              icon={MessagesSquare}
+              title={t("chats.chooseTitle")}
+              hint={t("chats.chooseHint")}
+            />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
