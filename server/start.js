@@ -15,7 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 const HTTP_OPTIONS = {
   // Node's five minutes would cut off a 100 MB upload on a slow link.
-  requestTimeout: 60 * 60_000,
+  requestTimeout: 2 * 60 * 60_000,
   // Above the 60 seconds after which proxies usually drop an idle connection.
   keepAliveTimeout: 65_000,
 };

@@ -6,13 +6,14 @@ import { View } from "react-native";
 import useIsStackRoot from "../hooks/useIsStackRoot";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
+import SearchButton from "./search/SearchButton";
 
 const BUTTON_WIDTH = 44;
 
-function BackButton() {
+function DefaultStartButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useIsStackRoot()) return null;
+  if (useIsStackRoot()) return <SearchButton />;
   return (
     <IconButton
       icon={ChevronLeft}
@@ -23,8 +24,8 @@ function BackButton() {
   );
 }
 
-/** A centred title between `start`, by default the back button, and `end`. `center` replaces it. */
-export default function Header({ title, center, start = <BackButton />, end }) {
+/** A centred title between `start`, by default Back or Search, and `end`. `center` replaces it. */
+export default function Header({ title, center, start = <DefaultStartButton />, end }) {
   const [endWidth, setEndWidth] = useState(BUTTON_WIDTH);
   return (
     <View className="min-h-14 flex-row items-center border-b border-border bg-surface px-2">

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createNotification } from "../server/notifications/fixtures.js";
 import { clickButton, expectText, signIn } from "../support/browser.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -8,7 +7,7 @@ import { waitUntil } from "../support/waitUntil.js";
 const { server, openPage } = await startBrowserSuite();
 
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
-const getUnreadCount = async (user) => (await user.get("/notifications")).body.unreadCount;
+const isWriteStored = async (user) => (await user.get("/me")).body.alwaysTranslate;
 
 async function listStorageKeys(page, user) {
   const keys = await page.evaluate(() => Object.keys(localStorage));
@@ -17,11 +16,11 @@ async function listStorageKeys(page, user) {
 
 /** Opens a page that is offline and has one write in its outbox. */
 async function openPageWithQueuedWrite(user) {
-  await createNotification(server, user);
-  const page = await openPage({ user, path: "notifications" });
-  await page.getByRole("button", { name: "Mark all as read" }).waitFor();
+  const page = await openPage({ user, path: "profile" });
+  await expectText(page, "Always translate");
   await page.context().setOffline(true);
-  await clickButton(page, "Mark all as read");
+  await page.getByRole("switch", { name: "Always translate" }).click();
+  await expectText(page, "pending");
   await clickButton(page, "Back");
   return page;
 }
@@ -103,7 +102,7 @@ test("after a 401, unsent writes wait until the same user signs in", async () =>
   await user.post("/auth/logout");
   await page.context().setOffline(false);
   await expectText(page, "Keep me signed in");
-  assert.equal(await getUnreadCount(otherSession), 1);
+  assert.equal(await isWriteStored(otherSession), false);
   await signIn(page, user.username);
-  await waitUntil(async () => (await getUnreadCount(otherSession)) === 0);
+  await waitUntil(() => isWriteStored(otherSession));
 });

@@ -6,7 +6,7 @@ import { useUnsentWrites } from "../outbox/useQueuedWrites";
 /** Returns a function that signs out, after a warning when that would discard unsent writes. */
 export default function useSignOut() {
   const { t } = useTranslation();
-  const unsentCount = useUnsentWrites().length;
+  const unsentCount = useUnsentWrites().filter((write) => !write.isDisposable).length;
   return async function confirmSignOut() {
     const isConfirmed =
       unsentCount === 0 ||

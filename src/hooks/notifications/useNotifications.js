@@ -14,6 +14,7 @@ function enqueueRead(request, context) {
   return enqueueWrite({
     kind: READ_KIND,
     orderKey: "notifications",
+    isDisposable: true,
     request,
     context,
     invalidates: [INBOX_KEY],

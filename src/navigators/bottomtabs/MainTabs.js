@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { SafeAreaView } from "react-native-safe-area-context";
 import usePushService from "../../hooks/notifications/usePushService";
+import useSearchShortcut from "../../hooks/search/useSearchShortcut";
 import useBackgroundWork from "../../hooks/useBackgroundWork";
 import useLayout from "../../hooks/useLayout";
 import { getTabName, TAB_ROUTES } from "../stack/routes";
@@ -16,6 +17,7 @@ export default function MainTabs() {
   const { hasRail } = useLayout();
   useBackgroundWork();
   usePushService();
+  useSearchShortcut();
   return (
     <SafeAreaView edges={SIDE_EDGES} className="flex-1 bg-surface">
       <Tabs.Navigator

@@ -6,7 +6,6 @@ import documentsRoutes from "./documentsRoutes";
 import formsRoutes from "./formsRoutes";
 import moreRoutes from "./moreRoutes";
 import newsRoutes from "./newsRoutes";
-import peopleRoutes from "./peopleRoutes";
 import plannerRoutes from "./plannerRoutes";
 import searchRoutes from "./searchRoutes";
 import surveysRoutes from "./surveysRoutes";
@@ -24,7 +23,6 @@ export const ROUTES = [
   ...documentsRoutes,
   ...moreRoutes,
   ...authRoutes,
-  ...peopleRoutes,
   ...surveysRoutes,
   ...formsRoutes,
   ...cardsRoutes,

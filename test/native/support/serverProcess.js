@@ -16,6 +16,8 @@ const fixtureServer = express()
     response.json(await FIXTURE_FUNCTIONS[request.params.name](...request.body));
   })
   .listen(0, "127.0.0.1");
+// A worker that is busy compiling would miss the close of an idle connection, and reuse it.
+fixtureServer.keepAliveTimeout = 0;
 await once(fixtureServer, "listening");
 
 process.send({

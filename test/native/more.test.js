@@ -1,0 +1,79 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createTestPushService } from "../support/pushService";
+import { createUser, fillField, pressAlertButton, pressButton, renderApp } from "./support/app";
+
+async function receiveCard(recipient, visibility) {
+  const sender = await createUser({ displayName: "Jörg Maier" });
+  const input = { recipientId: recipient.id, design: 2, message: "Well done", visibility };
+  return (await sender.api.post("/cards", input)).data;
+}
+
+test("the profile saves a new display name", async () => {
+  const user = await createUser();
+  await renderApp({ user, path: "more" });
+  await pressButton(/^Profile/);
+  await fillField("Display name", "Renée Neu");
+  await pressButton("Save");
+  await screen.findByText("Saved");
+  expect((await user.api.get("/me")).data.displayName).toBe("Renée Neu");
+});
+
+test("a card is sent from a colleague's profile", async () => {
+  const displayName = `Colleague ${process.pid}-${Date.now()}`;
+  const colleague = await createUser({ displayName });
+  await renderApp({ user: await createUser(), path: "people" });
+  await fillField("Search people", displayName);
+  await pressButton(new RegExp(displayName));
+  await pressButton("Send a card");
+  await fillField("Message", "Thank you");
+  await pressButton("Send card");
+  await screen.findByRole("radio", { name: "Sent", checked: true });
+  expect((await colleague.api.get("/cards?box=received")).data.items).toHaveLength(1);
+});
+
+test("a notification opens its card", async () => {
+  const user = await createUser();
+  await receiveCard(user, "private");
+  await renderApp({ user, path: "notifications" });
+  await pressButton(/Jörg Maier sent you a card/);
+  expect(await screen.findByText("Well done")).toBeOnTheScreen();
+});
+
+test("the recipient takes a card off the wall", async () => {
+  const user = await createUser();
+  const card = await receiveCard(user, "public");
+  await renderApp({ user, path: `cards/${card.id}` });
+  await pressButton("Actions");
+  await pressButton("Take off the wall");
+  pressAlertButton("Take off the wall");
+  expect(await screen.findByText("Private")).toBeOnTheScreen();
+});
+
+test("opening a notice shows its target", async () => {
+  const user = await createUser();
+  const pushService = createTestPushService();
+  await receiveCard(user, "private");
+  await renderApp({ user, pushService });
+  const [notification] = (await user.api.get("/notifications")).data.items;
+  act(() => pushService.emit(notification));
+  expect(await screen.findByText("Well done")).toBeOnTheScreen();
+});
+
+test("the main switch disables the PushService", async () => {
+  const pushService = createTestPushService();
+  await renderApp({ user: await createUser(), path: "notifications/settings", pushService });
+  await waitFor(() => expect(pushService.isEnabled).toBe(true));
+  fireEvent.press(await screen.findByRole("switch", { name: "System notices" }));
+  await waitFor(() => expect(pushService.isEnabled).toBe(false));
+});
+
+test("settings show a hint when permission is declined", async () => {
+  const pushService = createTestPushService({ isGranted: false });
+  await renderApp({ user: await createUser(), path: "notifications/settings", pushService });
+  expect(await screen.findByText(/^Notifications are blocked/)).toBeOnTheScreen();
+});
+
+test("without a PushService, settings say that system notices are off", async () => {
+  await renderApp({ user: await createUser(), path: "notifications/settings" });
+  expect(await screen.findByText(/^System notices are off/)).toBeOnTheScreen();
+});
