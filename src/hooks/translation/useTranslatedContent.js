@@ -32,8 +32,8 @@ function createTranslationQuery(contentId, { texts, html, options }) {
       ]);
       return { texts: translatedTexts, html: translatedHtml };
     },
-    // `contentId` changes with the content, so a result never becomes stale.
-    staleTime: Infinity,
+    // `contentId` changes with the content, so a reconnect refetches only what has failed.
+    staleTime: (query) => (query.state.data ? "static" : 0),
     retry: false,
   };
 }
