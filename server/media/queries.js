@@ -35,15 +35,22 @@ export function findVisibleFile(database, viewerId, mediaId) {
   );
 }
 
-/** Deletes up to `limit` rows without a holder for `retentionDays`, and returns their keys. */
+/**
+ * Deletes up to `limit` rows without a holder for `retentionDays`, and returns their keys. The id of
+ * a file that was never attached becomes free, because an outbox may still have to upload it again.
+ */
 export function deleteUnheldFiles(transaction, { retentionDays, limit }) {
   return transaction.queryRows(
-    `DELETE FROM media_files WHERE id = ANY(ARRAY(
-       SELECT id FROM media_files file
-       WHERE released_at < now() - make_interval(days => $1)
-         AND NOT EXISTS (SELECT FROM media_holders WHERE media_id = file.id)
-       LIMIT $2 FOR UPDATE SKIP LOCKED))
-     RETURNING storage_key`,
+    `WITH deleted AS (
+       DELETE FROM media_files WHERE id = ANY(ARRAY(
+         SELECT id FROM media_files file
+         WHERE released_at < now() - make_interval(days => $1)
+           AND NOT EXISTS (SELECT FROM media_holders WHERE media_id = file.id)
+         LIMIT $2 FOR UPDATE SKIP LOCKED))
+       RETURNING id, storage_key, was_attached),
+     unclaimed AS (
+       DELETE FROM claimed_ids WHERE id IN (SELECT id FROM deleted WHERE NOT was_attached))
+     SELECT storage_key FROM deleted`,
     [retentionDays, limit],
   );
 }

@@ -1,3 +1,4 @@
+import path from "node:path";
 import { promisify } from "node:util";
 import multer from "multer";
 import * as z from "zod/mini";
@@ -10,6 +11,7 @@ import {
   parseInput,
 } from "../../common/validation.js";
 import { ORIGINAL_FILE_NAME } from "./storage.js";
+import { createUploadEngine } from "./uploadEngine.js";
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const LIMITS = {
@@ -41,11 +43,9 @@ function sanitizeFileName(name) {
 }
 
 async function parseMultipartBody(request, directory) {
-  const storage = multer.diskStorage({
-    destination: (_request, _file, callback) => callback(null, directory),
-    filename: (_request, { fieldname }, callback) =>
-      callback(null, fieldname === "file" ? ORIGINAL_FILE_NAME : "poster"),
-  });
+  const storage = createUploadEngine((fieldName) =>
+    path.join(directory, fieldName === "file" ? ORIGINAL_FILE_NAME : "poster"),
+  );
   const middleware = multer({ storage, limits: LIMITS, defParamCharset: "utf8" });
   try {
     await promisify(middleware.fields(FILE_FIELDS))(request, request.res);
