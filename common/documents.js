@@ -35,23 +35,24 @@ export function getDocumentKind(file) {
 const folderNameSchema = createTextSchema(100);
 const documentTitleSchema = createTextSchema(255);
 
+// In these schemas, a null audience means the same audience as the parent folder.
 export const folderFormSchema = z.object({
   name: folderNameSchema,
-  audienceGroupIds: audienceSchema.check(z.minLength(1)),
+  audienceGroupIds: z.nullable(audienceSchema.check(z.minLength(1))),
 });
 
 export const folderInputSchema = z.object({
   id: z.optional(idSchema),
   name: folderNameSchema,
   parentId: z.nullish(idSchema),
-  audienceGroupIds: z.optional(audienceSchema),
+  audienceGroupIds: z.nullish(audienceSchema),
 });
 
 export const folderChangesSchema = z.partial(
   z.object({
     name: folderNameSchema,
     parentId: z.nullable(idSchema),
-    audienceGroupIds: audienceSchema,
+    audienceGroupIds: z.nullable(audienceSchema),
     allowWiderAudience: z.boolean(),
   }),
 );

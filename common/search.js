@@ -20,8 +20,8 @@ const LETTER_REPLACEMENTS = {
 const REPLACED_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
 
 /** Removes letter case and accents, like the SQL function `search_words`. */
-function foldWord(word) {
-  return word
+export function foldText(text) {
+  return text
     .normalize("NFKD")
     .replace(MARK_OR_TATWEEL, "")
     .toLowerCase()
@@ -30,10 +30,10 @@ function foldWord(word) {
 
 /** The `{ start, end }` of the first `maxCount` words of `text` that begin with a word of `search`. */
 export function findMatches(text, search, maxCount = Infinity) {
-  const prefixes = (search.match(WORD) ?? []).map(foldWord);
+  const prefixes = (search.match(WORD) ?? []).map(foldText);
   const matches = [];
   for (const { 0: word, index } of text.matchAll(WORD)) {
-    const foldedWord = foldWord(word);
+    const foldedWord = foldText(word);
     if (prefixes.some((prefix) => foldedWord.startsWith(prefix))) {
       matches.push({ start: index, end: index + word.length });
     }

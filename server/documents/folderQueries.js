@@ -32,6 +32,15 @@ export function listFolders(database, userId, { parentId, search, isDeleted, pag
   );
 }
 
+export async function listShallowestFolderIds(database, userId, limit) {
+  const folders = await database.queryRows(
+    `SELECT id FROM visible_folders($1) WHERE deleted_at IS NULL
+     ORDER BY cardinality(path_ids), sort_name, id LIMIT $2`,
+    [userId, limit],
+  );
+  return folders.map((folder) => folder.id);
+}
+
 export function findFolder(database, userId, folderId, { includesBin = false } = {}) {
   return database.queryRow(
     `SELECT ${FOLDER_COLUMNS}, path_ids FROM visible_folders($1)
@@ -69,9 +78,7 @@ export async function insertFolder(transaction, { id, parent, name, audienceGrou
 
 export async function updateFolder(transaction, folderId, { name, audienceGroupIds }) {
   await transaction.queryRows(
-    `UPDATE folders
-     SET name = coalesce($2, name), audience_group_ids = coalesce($3, audience_group_ids)
-     WHERE id = $1`,
+    "UPDATE folders SET name = $2, audience_group_ids = $3 WHERE id = $1",
     [folderId, name, audienceGroupIds],
   );
 }

@@ -8,6 +8,7 @@ import { createOnce } from "../lib/idempotency.js";
 import { parsePage } from "../lib/paging.js";
 import { moveFolderToBin, restoreFolder } from "./binQueries.js";
 import { createChangeAnnouncer } from "./changeEvents.js";
+import { listFolderContents } from "./folderContents.js";
 import {
   findFolder,
   hasUnreadableSubfolder,
@@ -47,6 +48,10 @@ export function registerFolderRoutes(app, { database, realtime }) {
       page,
     });
     response.json(buildSortedPage(folders, page));
+  });
+
+  app.get("/folder-contents", async (request, response) => {
+    response.json({ folders: await listFolderContents(database, request.user.id) });
   });
 
   app.get("/folders/:id", async (request, response) => {

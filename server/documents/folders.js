@@ -41,9 +41,11 @@ export async function requireNoNewReaders(database, paths) {
   if (count > 0) throw new ApiError(DOCUMENT_ERRORS.audience_widens, { count });
 }
 
-/** A subfolder adds no restriction by default; a top-level folder is shared with nobody. */
-async function getDefaultAudience(database, parent) {
-  return parent === TREE_ROOT ? [] : [await findEveryoneGroupId(database)];
+/** Without `groupIds`, a subfolder adds no restriction and a top-level folder admits nobody. */
+async function resolveAudience(database, groupIds, parentId) {
+  if (!groupIds) return parentId ? [await findEveryoneGroupId(database)] : [];
+  await requireGroups(database, groupIds);
+  return groupIds;
 }
 
 export async function createFolder(transaction, userId, input) {
@@ -52,9 +54,7 @@ export async function createFolder(transaction, userId, input) {
   if ((await countFolders(transaction)) >= MAX_FOLDER_COUNT) {
     throw new ApiError(DOCUMENT_ERRORS.folder_limit_reached, { limit: MAX_FOLDER_COUNT });
   }
-  const audienceGroupIds =
-    input.audienceGroupIds ?? (await getDefaultAudience(transaction, parent));
-  await requireGroups(transaction, audienceGroupIds);
+  const audienceGroupIds = await resolveAudience(transaction, input.audienceGroupIds, parent.id);
   await insertFolder(transaction, { ...input, parent, audienceGroupIds, userId });
 }
 
@@ -73,8 +73,14 @@ async function moveFolder(transaction, userId, folder, { parentId, allowWiderAud
 }
 
 export async function changeFolder(transaction, userId, folder, changes) {
-  if (changes.audienceGroupIds) await requireGroups(transaction, changes.audienceGroupIds);
-  await updateFolder(transaction, folder.id, changes);
+  const audienceGroupIds =
+    changes.audienceGroupIds === undefined
+      ? folder.audienceGroupIds
+      : await resolveAudience(transaction, changes.audienceGroupIds, folder.parentId);
+  await updateFolder(transaction, folder.id, {
+    name: changes.name ?? folder.name,
+    audienceGroupIds,
+  });
   if (changes.parentId !== undefined && changes.parentId !== folder.parentId) {
     await moveFolder(transaction, userId, folder, changes);
   }

@@ -40,6 +40,18 @@ export function listDocuments(database, userId, { order, folderId, kind, search,
   return database.queryRows(LIST_STATEMENTS[order], values);
 }
 
+/** The first `folderLimit` documents of each folder by title, in the order of `folderIds`. */
+export function listFirstDocuments(database, userId, { folderIds, folderLimit, totalLimit }) {
+  return database.queryRows(
+    `SELECT document.* FROM unnest($2::uuid[]) WITH ORDINALITY folder (id, position), LATERAL (
+       SELECT ${DOCUMENT_COLUMNS}, sort_title AS sort_key FROM visible_documents($1)
+       WHERE folder_id = folder.id AND deleted_at IS NULL
+       ORDER BY sort_title, id LIMIT $3) document
+     ORDER BY position, sort_key, document.id LIMIT $4`,
+    [userId, folderIds, folderLimit, totalLimit],
+  );
+}
+
 export function findDocument(database, userId, documentId, { includesBin = false } = {}) {
   return database.queryRow(
     `SELECT ${DOCUMENT_COLUMNS} FROM visible_documents($1)

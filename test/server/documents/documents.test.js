@@ -76,6 +76,28 @@ test("files with the same timestamp appear once each when sorted by update", asy
   assert.deepEqual([titles.length, new Set(titles).size], [250, 250]);
 });
 
+test("the folder contents equal the first page of each visible folder", async () => {
+  const { editor, employee, folder } = await createLibrary(server);
+  await insertDocumentCopies(server.database, await createDocument(editor, folder), 120);
+  await createDocument(editor, await createSubfolder(editor, folder, { audienceGroupIds: [] }));
+  const firstPage = (await employee.get(`/documents?folderId=${folder.id}&limit=100`)).body;
+  const { body } = await employee.get("/folder-contents");
+  assert.deepEqual(body.folders, [{ id: folder.id, ...firstPage }]);
+});
+
+test("the folder contents omit a folder that their limit would cut short", async () => {
+  const { editor, folder } = await createLibrary(server);
+  for (let index = 0; index < 12; index += 1) {
+    const document = await createDocument(editor, await createSubfolder(editor, folder));
+    await insertDocumentCopies(server.database, document, 89);
+  }
+  const { body } = await editor.get("/folder-contents");
+  assert.deepEqual(
+    body.folders.map(({ items }) => items.length),
+    [0, ...Array(11).fill(90)],
+  );
+});
+
 test("a title of 255 emoji sequences is accepted", async () => {
   const { editor, folder } = await createLibrary(server);
   const document = await createDocument(editor, folder);

@@ -89,6 +89,13 @@ test("a new audience applies to the files of subfolders at once", async () => {
   assert.equal(await getStatus(employee, `/media/${document.mediaId}`), 404);
 });
 
+test("a null audience removes a subfolder's restriction", async () => {
+  const { editor, employee, folder } = await createLibrary(server);
+  const subfolder = await createSubfolder(editor, folder, { audienceGroupIds: [] });
+  await editor.patch(`/folders/${subfolder.id}`, { audienceGroupIds: null });
+  assert.equal(await getStatus(employee, `/folders/${subfolder.id}`), 200);
+});
+
 test("an unknown group is refused", async () => {
   const { editor, folder } = await createLibrary(server);
   const { body } = await editor.patch(`/folders/${folder.id}`, {

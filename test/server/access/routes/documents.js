@@ -17,6 +17,7 @@ function prepareDocument(buildRequest) {
 }
 
 export default [
+  { route: "GET /folder-contents", expected: [401, 200, 200, 200, 200] },
   { route: "GET /folders", expected: [401, 200, 200, 200, 200] },
   {
     route: "GET /folders/:id",

@@ -1,0 +1,59 @@
+import * as z from "zod/mini";
+import { mediaFileSchema } from "../../common/media";
+import { personSchema } from "../../common/people";
+import { createPageSchema, MAX_PAGE_SIZE } from "../../common/validation";
+import { sendRequest } from "./client";
+
+const folderSchema = z.looseObject({
+  id: z.string(),
+  parentId: z.nullable(z.string()),
+  name: z.string(),
+  audienceGroupIds: z.array(z.string()),
+  groupNames: z.nullable(z.array(z.string())),
+});
+const documentSchema = z.looseObject({
+  id: z.string(),
+  folderId: z.string(),
+  title: z.string(),
+  kind: z.string(),
+  version: z.number(),
+  updatedAt: z.string(),
+  file: mediaFileSchema,
+});
+const versionSchema = z.looseObject({
+  id: z.string(),
+  version: z.number(),
+  createdAt: z.string(),
+  author: personSchema,
+  file: mediaFileSchema,
+});
+
+const folderPageSchema = createPageSchema(folderSchema);
+const documentPageSchema = createPageSchema(documentSchema);
+const versionPageSchema = createPageSchema(versionSchema);
+const folderContentsSchema = z.looseObject({
+  folders: z.array(z.extend(documentPageSchema, { id: z.string() })),
+});
+
+function fetchPage(url, params, schema) {
+  return sendRequest({ url, params: { limit: MAX_PAGE_SIZE, ...params } }, schema);
+}
+
+export const fetchFolders = (params) => fetchPage("/folders", params, folderPageSchema);
+export const fetchDocuments = (params) => fetchPage("/documents", params, documentPageSchema);
+export const fetchDocument = (id) => sendRequest({ url: `/documents/${id}` }, documentSchema);
+export const fetchVersions = (id, params) =>
+  fetchPage(`/documents/${id}/versions`, params, versionPageSchema);
+export const fetchFolderContents = () =>
+  sendRequest({ url: "/folder-contents" }, folderContentsSchema);
+
+export async function fetchAllFolders(params) {
+  const folders = [];
+  let after;
+  do {
+    const page = await fetchFolders({ ...params, after });
+    folders.push(...page.items);
+    after = page.next;
+  } while (after);
+  return folders;
+}

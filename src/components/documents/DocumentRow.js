@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { getTitledFile } from "../../helpers/documents";
+import { formatDay } from "../../helpers/format";
+import { formatFileSize } from "../../helpers/media";
+import { useDocumentActions } from "../../hooks/documents/useMenuActions";
+import FileRow from "./FileRow";
+
+/** `folderName` is shown where the list mixes documents of several folders. */
+export default function DocumentRow({ document, folderName }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <FileRow
+      itemId={document.id}
+      file={getTitledFile(document)}
+      title={document.title}
+      details={[
+        folderName,
+        formatDay(document.updatedAt),
+        formatFileSize(document.file.sizeBytes),
+        document.version > 1 && t("documents.version", { number: document.version }),
+      ]}
+      actions={useDocumentActions(document)}
+      onOpen={() => navigation.navigate("Document", { id: document.id })}
+    />
+  );
+}

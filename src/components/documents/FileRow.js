@@ -1,0 +1,47 @@
+import Download from "lucide-react-native/icons/download";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import useDownload from "../../hooks/media/useDownload";
+import FileIcon from "../media/FileIcon";
+import FilePreview, { hasPreview } from "../media/FilePreview";
+import ViewerModal from "../media/ViewerModal";
+import ProgressBar from "../ProgressBar";
+import ItemRow from "./ItemRow";
+
+/**
+ * An ItemRow for a stored `file`. A press downloads a file without a preview. Any other file opens
+ * through `onOpen`, or by default in a viewer above the list.
+ */
+export default function FileRow({ file, actions, onOpen, ...rowProps }) {
+  const { t } = useTranslation();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { startDownload, fraction, isDownloading } = useDownload(file);
+  const openPreview = onOpen ?? (() => setIsViewerOpen(true));
+
+  function downloadFile() {
+    if (!isDownloading) startDownload();
+  }
+
+  return (
+    <ItemRow
+      icon={<FileIcon file={file} />}
+      actions={[{ icon: Download, label: t("media.download"), onPress: downloadFile }, ...actions]}
+      onPress={hasPreview(file) ? openPreview : downloadFile}
+      {...rowProps}
+    >
+      {isDownloading && (
+        <View className="px-3 pb-3">
+          <ProgressBar label={t("media.downloadNamed", { name: file.name })} fraction={fraction} />
+        </View>
+      )}
+      {isViewerOpen && (
+        <ViewerModal file={file} onClose={() => setIsViewerOpen(false)}>
+          <View className="flex-1 bg-background">
+            <FilePreview file={file} />
+          </View>
+        </ViewerModal>
+      )}
+    </ItemRow>
+  );
+}

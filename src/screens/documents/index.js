@@ -1,0 +1,10 @@
+export { default as BinScreen } from "./BinScreen";
+export { default as DocumentScreen } from "./DocumentScreen";
+export { default as EditFolderScreen } from "./EditFolderScreen";
+export { default as LibraryScreen } from "./LibraryScreen";
+export { default as MoveDocumentScreen } from "./MoveDocumentScreen";
+export { default as MoveFolderScreen } from "./MoveFolderScreen";
+export { default as MoveUploadScreen } from "./MoveUploadScreen";
+export { default as NewFolderScreen } from "./NewFolderScreen";
+export { default as RenameDocumentScreen } from "./RenameDocumentScreen";
+export { default as VersionsScreen } from "./VersionsScreen";
