@@ -38,3 +38,10 @@ export const commentSchema = z.looseObject({
   mentions: z.array(personSchema),
   createdAt: z.string(),
 });
+
+const REACH_COUNTS = { audience: z.number(), opened: z.number(), acknowledged: z.number() };
+
+export const reachSchema = z.looseObject({
+  ...REACH_COUNTS,
+  groups: z.array(z.looseObject({ name: z.string(), ...REACH_COUNTS })),
+});

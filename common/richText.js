@@ -4,8 +4,8 @@ export const IMAGE_SOURCE_PATTERN = new RegExp(`^/media/(${UUID})(?:\\?size=\\w+
 export const MENTION_ID_PATTERN = new RegExp(`^${UUID}$`);
 export const LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)\S/i;
 
-// Sanitized HTML escapes "<" and ">" in text and attributes, so these match real tags only.
-const IMAGE_TAG = new RegExp(`<img [^<>]*?src="/media/(${UUID})"`, "g");
+// Sanitized HTML escapes "<" in text and attributes, and has `src` as an image's first attribute.
+const IMAGE_TAG = new RegExp(`<img src="/media/(${UUID})"`, "g");
 const MENTION_TAG = new RegExp(`<span [^<>]*?data-id="(${UUID})"`, "g");
 
 function extractIds(html, pattern) {
@@ -17,3 +17,8 @@ export const extractImageIds = (html) => extractIds(html, IMAGE_TAG);
 
 /** The ids of the users who are tagged in sanitized `html`. */
 export const extractMentionIds = (html) => extractIds(html, MENTION_TAG);
+
+/** Replaces the `src` attribute of each image in sanitized `html` with `getAttribute(mediaId)`. */
+export function replaceImageSources(html, getAttribute) {
+  return html.replace(IMAGE_TAG, (tag, mediaId) => `<img ${getAttribute(mediaId)}`);
+}

@@ -11,10 +11,19 @@ import { requireEditableChannel, requireEditablePost } from "./access.js";
 import { emitPostChange } from "./events.js";
 import { applyPostInput, EMPTY_POST, incrementVersion, isVersionStale } from "./postChanges.js";
 import { announcePost, schedulePublication } from "./publication.js";
-import { deletePostRow, findStoredPost, getDatabaseTime, lockPost, upsertPost } from "./queries.js";
+import {
+  deletePostRow,
+  findStoredPost,
+  getDatabaseTime,
+  listHeldMediaIds,
+  lockPost,
+  upsertPost,
+} from "./queries.js";
 
 async function holdPostMedia(transaction, userId, post) {
   const mediaIds = [post.previewMediaId, ...post.attachmentIds, ...extractImageIds(post.bodyHtml)];
+  // A draft keeps its removed files, so that undo can restore a picture after an autosave.
+  if (post.state === "draft") mediaIds.push(...(await listHeldMediaIds(transaction, post.id)));
   const files = await setHeldMedia(transaction, {
     holder: { type: "post", id: post.id },
     mediaIds: mediaIds.filter(Boolean),
@@ -49,7 +58,9 @@ async function savePost(transaction, services, { user, storedPost, input }) {
   await holdPostMedia(transaction, user.id, post);
   await upsertPost(transaction, { ...post, ...incrementVersion(storedPost, input.editSessionId) });
 
-  const replacedFields = ["title", "bodyHtml"].filter((field) => post[field] !== storedPost[field]);
+  const replacedFields = ["title", "teaser", "bodyHtml"].filter(
+    (field) => post[field] !== storedPost[field],
+  );
   await deleteTranslations(
     transaction,
     replacedFields.map((field) => storedPost[field]),
@@ -87,7 +98,12 @@ export function deletePost({ database, realtime }, user, postId) {
     const { channel, storedPost } = await lockEditablePost(transaction, user.id, postId);
     const commentTexts = await deletePostRow(transaction, postId);
     await releaseHeldMedia(transaction, { type: "post", ids: [postId] });
-    await deleteTranslations(transaction, [storedPost.title, storedPost.bodyHtml, ...commentTexts]);
+    await deleteTranslations(transaction, [
+      storedPost.title,
+      storedPost.teaser,
+      storedPost.bodyHtml,
+      ...commentTexts,
+    ]);
     const isPublic = storedPost.state === "published";
     emitPostChange(transaction, realtime, { postId, channels: [channel], isPublic });
   });

@@ -69,6 +69,14 @@ export async function upsertPost(transaction, post) {
   );
 }
 
+export async function listHeldMediaIds(database, postId) {
+  const rows = await database.queryRows(
+    "SELECT media_id FROM media_holders WHERE holder_type = 'post' AND holder_id = $1",
+    [postId],
+  );
+  return rows.map((row) => row.mediaId);
+}
+
 /** Marks a due scheduled post as published. Returns nothing if that has already happened. */
 export function markPostPublished(transaction, postId) {
   return transaction.queryRow(
