@@ -1,1 +1,29 @@
-export default [];
+import Newspaper from "lucide-react-native/icons/newspaper";
+import NewsScreen from "../../screens/news/NewsScreen";
+import createLazyScreens from "./createLazyScreens";
+
+const getScreen = createLazyScreens(() => import("../../screens/news"));
+const EDITOR_ROUTE = { parent: "News", minimumRole: "editor" };
+
+export default [
+  {
+    name: "News",
+    path: "news",
+    component: NewsScreen,
+    tab: { icon: Newspaper, labelKey: "tabs.news" },
+  },
+  { name: "Post", path: "news/:id", parent: "News", component: getScreen("PostScreen") },
+  { ...EDITOR_ROUTE, name: "MyPosts", path: "news/mine", component: getScreen("MyPostsScreen") },
+  {
+    ...EDITOR_ROUTE,
+    name: "PostEditor",
+    path: "news/editor",
+    component: getScreen("PostEditorScreen"),
+  },
+  {
+    ...EDITOR_ROUTE,
+    name: "PostReach",
+    path: "news/:id/reach",
+    component: getScreen("PostReachScreen"),
+  },
+];

@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { formatPersonName, formatTimestamp } from "../../helpers/format";
+import Avatar from "../Avatar";
+import LabelWithHint from "../LabelWithHint";
+
+export default function PostByline({ post }) {
+  const timestamp = post.state === "published" ? post.publishAt : post.updatedAt;
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar person={post.author} />
+      <LabelWithHint
+        label={formatPersonName(post.author)}
+        hint={`${post.channelName} · ${formatTimestamp(timestamp)}`}
+        numberOfLines={2}
+      />
+    </View>
+  );
+}

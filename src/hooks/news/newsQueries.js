@@ -1,0 +1,55 @@
+import { MAX_PAGE_SIZE } from "../../../common/validation";
+import { fetchChannels, fetchComments, fetchPost, fetchPosts } from "../../api/news";
+import { createPagedQuery, updatePagedItems } from "../../libs/queryClient";
+
+// The server names these keys in its "changed" events.
+export const FEED_KEY = ["news", "feed"];
+export const EDITORIAL_KEY = ["news", "editorial"];
+export const getPostKey = (postId) => ["news", "post", postId];
+export const getReachKey = (postId) => ["news", "reach", postId];
+
+async function fetchAllChannels() {
+  const channels = [];
+  let after;
+  do {
+    const page = await fetchChannels({ limit: MAX_PAGE_SIZE, after });
+    channels.push(...page.items);
+    after = page.next;
+  } while (after);
+  return channels;
+}
+
+export const channelsQuery = { queryKey: ["news", "channels"], queryFn: fetchAllChannels };
+
+/** Merges `fields` into the post in every cached feed. */
+export function updateFeedPost(postId, fields) {
+  updatePagedItems(FEED_KEY, (post) => (post.id === postId ? { ...post, ...fields } : post));
+}
+
+export function createFeedQuery(channelId) {
+  return createPagedQuery([...FEED_KEY, channelId ?? "all"], (page) =>
+    fetchPosts({ channelId, ...page }),
+  );
+}
+
+export function createEditorialQuery(state) {
+  return createPagedQuery([...EDITORIAL_KEY, state], (page) => fetchPosts({ state, ...page }));
+}
+
+export function createPostQuery(postId) {
+  return {
+    queryKey: getPostKey(postId),
+    async queryFn() {
+      const post = await fetchPost(postId);
+      const { isLiked, likeCount, commentCount } = post;
+      updateFeedPost(postId, { isLiked, likeCount, commentCount });
+      return post;
+    },
+  };
+}
+
+export function createCommentsQuery(postId) {
+  return createPagedQuery([...getPostKey(postId), "comments"], (page) =>
+    fetchComments(postId, page),
+  );
+}

@@ -1,0 +1,49 @@
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/EmptyState";
+import LoadingState from "../../components/LoadingState";
+import PostForm from "../../components/news/postEditor/PostForm";
+import QueryState from "../../components/QueryState";
+import Screen from "../../components/Screen";
+import useChannels from "../../hooks/news/useChannels";
+import useEditSession from "../../hooks/news/useEditSession";
+
+export default function PostEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const postId = route.params?.id;
+  const channelsQuery = useChannels();
+  const { query: postQuery, session, restartSession } = useEditSession(postId);
+  const channels = channelsQuery.data?.filter((channel) => channel.canPublish);
+  const isNew = !postId || session?.version === 0;
+  const title = isNew ? t("news.newPost") : t("news.editPost");
+
+  if (!channels || !session) {
+    return (
+      <Screen title={title}>
+        <QueryState query={channels ? postQuery : channelsQuery}>
+          {() => <LoadingState />}
+        </QueryState>
+      </Screen>
+    );
+  }
+  if (channels.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={Lock}
+          title={t("news.editor.noChannel")}
+          hint={t("news.editor.noChannelHint")}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <PostForm
+      key={session.editSessionId}
+      title={title}
+      session={session}
+      channels={channels}
+      onRestart={restartSession}
+    />
+  );
+}
