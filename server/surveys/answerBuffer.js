@@ -1,5 +1,5 @@
 import { ANONYMOUS_BATCH_SIZE } from "../../common/surveys.js";
-import { lockSurvey } from "./queries.js";
+import { lockSurveyForUpdate } from "./queries.js";
 
 // Half of a full buffer stays, so the answer that fills it is as likely to stay as to leave.
 const BUFFER_CAPACITY = 2 * ANONYMOUS_BATCH_SIZE;
@@ -13,7 +13,7 @@ async function insertAnonymousResponses(transaction, surveyId, answerSets) {
 
 /**
  * Shuffles `answers` into the buffer of an anonymous survey. When the buffer is full, a random half
- * becomes responses. The caller holds the survey's lock.
+ * becomes responses. The upsert locks the buffer's row, which serialises concurrent calls.
  */
 export async function bufferAnswers(transaction, surveyId, answers) {
   // A subtransaction has its own id, so no row written below shares the participant row's xmin.
@@ -40,7 +40,7 @@ export async function bufferAnswers(transaction, surveyId, answers) {
  * are discarded, since they could never be shown.
  */
 export async function flushAnswerBuffer(transaction, surveyId) {
-  await lockSurvey(transaction, surveyId);
+  await lockSurveyForUpdate(transaction, surveyId);
   const buffer = await transaction.queryRow(
     `DELETE FROM survey_answer_buffers USING surveys survey
      WHERE survey_id = $1 AND survey.id = $1 AND survey_state(survey) = 'closed'

@@ -13,7 +13,7 @@ import {
   deleteSurvey,
   findSurvey,
   isFutureTime,
-  lockSurvey,
+  lockSurveyForUpdate,
   upsertSurvey,
 } from "./queries.js";
 
@@ -35,7 +35,7 @@ export async function saveSurvey(transaction, author, survey) {
 }
 
 async function lockManagedSurvey(transaction, userId, surveyId) {
-  await lockSurvey(transaction, surveyId);
+  await lockSurveyForUpdate(transaction, surveyId);
   const survey = requireFound(await findSurvey(transaction, userId, surveyId));
   if (!survey.canManage) throw new ApiError(ERRORS.forbidden);
   return survey;

@@ -16,8 +16,13 @@ export function findSurvey(database, viewerId, surveyId) {
   return database.queryRow(`${SURVEY_SELECT} WHERE survey.id = $2`, [viewerId, surveyId]);
 }
 
-/** Serialises the writes to one survey: answers, changes and the last anonymous batch. */
-export async function lockSurvey(transaction, surveyId) {
+/** Keeps the survey from changing or being flushed, while other responses proceed in parallel. */
+export async function lockSurveyForShare(transaction, surveyId) {
+  await transaction.queryRows("SELECT FROM surveys WHERE id = $1 FOR SHARE", [surveyId]);
+}
+
+/** Waits for the responses in progress, and blocks new ones until `transaction` ends. */
+export async function lockSurveyForUpdate(transaction, surveyId) {
   await transaction.queryRows("SELECT FROM surveys WHERE id = $1 FOR NO KEY UPDATE", [surveyId]);
 }
 

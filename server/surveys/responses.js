@@ -6,25 +6,29 @@ import { SURVEY_ERRORS } from "../../common/surveys.js";
 import { idSchema, parseInput } from "../../common/validation.js";
 import { requireFound } from "../lib/errors.js";
 import { bufferAnswers } from "./answerBuffer.js";
-import { findSurvey, lockSurvey } from "./queries.js";
+import { findSurvey, lockSurveyForShare } from "./queries.js";
 
 const envelopeSchema = z.object({ id: z.optional(idSchema) });
 
-async function isRepeatedRequest(transaction, { surveyId, userId, requestDigest }) {
+/** Returns false if the user is a participant already, or if `requestDigest` is in use. */
+async function insertParticipant(transaction, { surveyId, userId, requestDigest }) {
   const participant = await transaction.queryRow(
-    "SELECT FROM survey_participants WHERE survey_id = $1 AND user_id = $2 AND request_digest = $3",
+    `INSERT INTO survey_participants (survey_id, user_id, request_digest) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING RETURNING user_id`,
     [surveyId, userId, requestDigest],
   );
   return Boolean(participant);
 }
 
-async function insertParticipant(transaction, { surveyId, userId, requestDigest }) {
+/** Throws 409 unless the user's stored response came from a request with the same id. */
+async function requireRepeatedRequest(transaction, { surveyId, userId, requestDigest }) {
   const participant = await transaction.queryRow(
-    `INSERT INTO survey_participants (survey_id, user_id, request_digest) VALUES ($1, $2, $3)
-     ON CONFLICT (request_digest) DO NOTHING RETURNING user_id`,
+    `SELECT request_digest = $3 AS is_same_request
+     FROM survey_participants WHERE survey_id = $1 AND user_id = $2`,
     [surveyId, userId, requestDigest],
   );
   if (!participant) throw new ApiError(ERRORS.id_taken);
+  if (!participant.isSameRequest) throw new ApiError(SURVEY_ERRORS.survey_answered);
 }
 
 async function insertNamedResponse(transaction, { surveyId, userId }, answers) {
@@ -36,8 +40,6 @@ async function insertNamedResponse(transaction, { surveyId, userId }, answers) {
 }
 
 function requireAnswerable(survey) {
-  // Checked first, so that the retry of an accepted response gets this error after closing too.
-  if (survey.answered) throw new ApiError(SURVEY_ERRORS.survey_answered);
   if (survey.state === "closed") throw new ApiError(SURVEY_ERRORS.survey_closed);
   if (survey.state === "draft") throw new ApiError(SURVEY_ERRORS.survey_not_open);
   if (!survey.isInAudience) throw new ApiError(ERRORS.forbidden);
@@ -50,13 +52,15 @@ function requireAnswerable(survey) {
 export async function recordResponse(transaction, { surveyId, userId, body }) {
   const { id } = parseInput(envelopeSchema, body);
   const participant = { surveyId, userId, requestDigest: id && hash("sha256", id, "buffer") };
-  await lockSurvey(transaction, surveyId);
+  await lockSurveyForShare(transaction, surveyId);
   const survey = requireFound(await findSurvey(transaction, userId, surveyId));
-  if (survey.answered && (await isRepeatedRequest(transaction, participant))) return;
+  // Checked before the state, so that a retry after closing learns that its answer was accepted.
+  if (survey.answered) return requireRepeatedRequest(transaction, participant);
   requireAnswerable(survey);
 
   const { answers } = parseInput(createAnswersInputSchema(survey.questions), body);
-  await insertParticipant(transaction, participant);
+  const isFirstResponse = await insertParticipant(transaction, participant);
+  if (!isFirstResponse) return requireRepeatedRequest(transaction, participant);
   if (survey.anonymous) await bufferAnswers(transaction, surveyId, answers);
   else await insertNamedResponse(transaction, participant, answers);
 }
