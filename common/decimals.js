@@ -22,3 +22,9 @@ export function parseDecimal(text, locale) {
   const numberText = removeGroupSeparators(latinText, locale).replace(",", ".");
   return DECIMAL_NUMBER.test(numberText) ? Number(numberText) : undefined;
 }
+
+/** Formats `value` for `locale` without rounding or grouping, as `parseDecimal` reads it. */
+export function formatDecimal(value, locale) {
+  const options = { useGrouping: false, maximumSignificantDigits: 15 };
+  return new Intl.NumberFormat(locale, options).format(value);
+}

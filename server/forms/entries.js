@@ -1,5 +1,6 @@
 import { ApiError, ERRORS } from "../../common/errors.js";
 import { FORM_ERRORS } from "../../common/forms.js";
+import { getMediaKind } from "../../common/media.js";
 import { createAnswersInputSchema, getPhotoIds } from "../../common/questions.js";
 import { createFieldError, parseInput } from "../../common/validation.js";
 import { requireFound } from "../lib/errors.js";
@@ -21,7 +22,7 @@ async function attachPhotos(transaction, { id, userId, answers }, fields) {
     const path = `answers.${field.id}`;
     mediaIds.push(...answers[field.id]);
     const files = await setHeldMedia(transaction, { holder, mediaIds, userId, path });
-    if (!files.every((file) => file.mimeType.startsWith("image/"))) {
+    if (!files.every((file) => getMediaKind(file) === "image")) {
       throw createFieldError(path, { code: "image_required", message: "Choose a picture" });
     }
   }

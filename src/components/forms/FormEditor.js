@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { FORM_QUESTION_KINDS } from "../../../common/questions";
+import useFormEditor from "../../hooks/forms/useFormEditor";
+import Button from "../Button";
+import Notice from "../Notice";
+import EditorBody from "../questions/EditorBody";
+import QuestionBuilder from "../questions/QuestionBuilder";
+import QuestionPreview from "../questions/QuestionPreview";
+import SubmitError from "../questions/SubmitError";
+
+/** Takes the parameters of `useFormEditor`. */
+export default function FormEditor(props) {
+  const { t } = useTranslation();
+  const { form, saveForm } = useFormEditor(props);
+  return (
+    <EditorBody form={form} renderPreview={({ fields }) => <QuestionPreview questions={fields} />}>
+      {props.definition && <Notice message={t("forms.versionNotice")} />}
+      <QuestionBuilder form={form} name="fields" kinds={FORM_QUESTION_KINDS} />
+      <SubmitError form={form} />
+      <Button label={t("common.save")} isBusy={form.formState.isSubmitting} onPress={saveForm} />
+    </EditorBody>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { formatPersonName } from "../../helpers/format";
+import { confirmAction } from "../../libs/confirmation";
+import { downloadExport, submitWithToast } from "../questions/answerActions";
+import { createFormWrite } from "./formWrites";
+
+export function exportEntries(form) {
+  return downloadExport(`/forms/${form.id}/entries.csv`, form.title);
+}
+
+export default function useFormActions(form) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const url = `/forms/${form.id}`;
+
+  function changeForm(data) {
+    return submitWithToast(
+      createFormWrite(form, { method: "PATCH", url, data }),
+      t("common.saved"),
+    );
+  }
+
+  async function handOverForm(person) {
+    const isConfirmed = await confirmAction({
+      title: t("forms.handOverTitle", { name: formatPersonName(person) }),
+      message: t("forms.handOverMessage"),
+      confirmLabel: t("forms.handOver"),
+    });
+    if (isConfirmed && (await changeForm({ ownerId: person.id }))) navigation.goBack();
+  }
+
+  async function deleteForm() {
+    const isConfirmed = await confirmAction({
+      title: t("forms.deleteTitle"),
+      message: form.title,
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    const write = createFormWrite(form, { method: "DELETE", url });
+    if (isConfirmed && (await submitWithToast(write, t("common.deleted")))) navigation.goBack();
+  }
+
+  return { setFormState: (state) => changeForm({ state }), handOverForm, deleteForm };
+}

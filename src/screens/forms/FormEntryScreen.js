@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import EntryAnswers from "../../components/forms/EntryAnswers";
+import EntryHandling from "../../components/forms/EntryHandling";
+import EntryStatePill from "../../components/forms/EntryStatePill";
+import PersonWithTime from "../../components/forms/PersonWithTime";
+import Panel from "../../components/Panel";
+import QueryState from "../../components/QueryState";
+import Screen from "../../components/Screen";
+import ScrollBody from "../../components/ScrollBody";
+import SectionLabel from "../../components/SectionLabel";
+import UserText from "../../components/UserText";
+import { useEntry } from "../../hooks/forms/useEntries";
+import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
+
+export default function FormEntryScreen({ route }) {
+  const { t } = useTranslation();
+  const { id, writeId } = route.params;
+  const query = useEntry(id);
+  const refusedWrite = useQueuedWrite(writeId);
+  return (
+    <Screen title={t("forms.entry")}>
+      <QueryState query={query}>
+        {(entry) => (
+          <ScrollBody>
+            <Panel>
+              <PersonWithTime person={entry.user} time={entry.createdAt} />
+              <EntryStatePill state={entry.state} />
+            </Panel>
+            {entry.state === "handled" && (
+              <Panel>
+                <SectionLabel>{t("forms.handledBy")}</SectionLabel>
+                <PersonWithTime person={entry.handledBy} time={entry.handledAt} />
+                {Boolean(entry.reply) && <UserText selectable text={entry.reply} />}
+              </Panel>
+            )}
+            <EntryAnswers entry={entry} />
+            {entry.canHandle && (
+              <EntryHandling key={writeId ?? id} entry={entry} refusedWrite={refusedWrite} />
+            )}
+          </ScrollBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
