@@ -14,6 +14,8 @@ export const MAX_DURATION_DAYS = 366;
 export const MAX_RESOURCE_CAPACITY = 100_000;
 export const EVENT_ANSWERS = ["going", "maybe", "notGoing"];
 const BOOKING_STATES = ["active", "cancelled"];
+const MAX_FILE_NAME_CHARACTERS = 60;
+const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|\p{Cc}]/gu;
 
 export const PLANNER_ERRORS = defineErrors({
   booking_conflict: [409, "Resource already booked for this time"],
@@ -26,6 +28,11 @@ export function canManageEvent(user, event) {
 
 export function canManageBooking(user, booking) {
   return booking.userId === user.id || hasRole(user, "admin");
+}
+
+export function getCalendarFileName({ title }) {
+  const characters = [...title.replace(UNSAFE_FILE_NAME_CHARACTERS, "_")];
+  return `${characters.slice(0, MAX_FILE_NAME_CHARACTERS).join("")}.ics`;
 }
 
 /** A timestamp in the years 1900 to 2999. */

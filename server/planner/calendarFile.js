@@ -1,6 +1,5 @@
 import ical from "ical-generator";
-
-const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|\p{Cc}]/gu;
+import { getCalendarFileName } from "../../common/planner.js";
 
 /** Sends an event or a booking as an iCalendar download. */
 export function sendCalendarFile(response, item) {
@@ -16,6 +15,5 @@ export function sendCalendarFile(response, item) {
     allDay: item.allDay,
     status: item.state === "cancelled" ? "CANCELLED" : "CONFIRMED",
   });
-  const fileName = `${item.title.replace(UNSAFE_FILE_NAME_CHARACTERS, "_")}.ics`;
-  response.attachment(fileName).send(calendar.toString());
+  response.attachment(getCalendarFileName(item)).send(calendar.toString());
 }

@@ -1,0 +1,34 @@
+import { personSchema } from "../../common/people";
+import { bookingSchema, eventSchema, resourceSchema } from "../../common/planner";
+import { createPageSchema, MAX_PAGE_SIZE } from "../../common/validation";
+import { sendRequest } from "./client";
+
+const eventPageSchema = createPageSchema(eventSchema);
+const bookingPageSchema = createPageSchema(bookingSchema);
+const resourcePageSchema = createPageSchema(resourceSchema);
+const respondentPageSchema = createPageSchema(personSchema);
+
+/** Fetches every page, because a partly loaded calendar would show booked times as free. */
+async function fetchPeriod(url, pageSchema, period) {
+  const items = [];
+  let after;
+  do {
+    const params = { from: period.start, to: period.end, limit: MAX_PAGE_SIZE, after };
+    const page = await sendRequest({ url, params }, pageSchema);
+    items.push(...page.items);
+    after = page.next;
+  } while (after);
+  return items;
+}
+
+export const fetchEvents = (period) => fetchPeriod("/events", eventPageSchema, period);
+export const fetchEvent = (id) => sendRequest({ url: `/events/${id}` }, eventSchema);
+export const fetchRespondents = (eventId, params) =>
+  sendRequest({ url: `/events/${eventId}/answers`, params }, respondentPageSchema);
+
+export const fetchBookings = (period) => fetchPeriod("/bookings", bookingPageSchema, period);
+export const fetchBooking = (id) => sendRequest({ url: `/bookings/${id}` }, bookingSchema);
+
+export const fetchResources = (params) =>
+  sendRequest({ url: "/resources", params }, resourcePageSchema);
+export const fetchResource = (id) => sendRequest({ url: `/resources/${id}` }, resourceSchema);

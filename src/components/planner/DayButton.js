@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { formatDate } from "../../helpers/format";
+import { joinDetails } from "../../helpers/planner/text";
+import Touchable from "../Touchable";
+
+/** A day of a grid, named by its date and its number of items. */
+export default function DayButton({ day, itemCount, isSelected, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={joinDetails(
+        formatDate(day, "weekdayDate"),
+        itemCount > 0 && t("planner.itemCount", { count: itemCount }),
+      )}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useTranslation } from "react-i18next";
+import { deleteEvent } from "../../hooks/planner/writes";
+import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import { confirmAction } from "../../libs/confirmation";
+import { showErrorToast, showWriteToast } from "../../libs/toast";
+import Button from "../Button";
+import Panel from "../Panel";
+import ScrollBody from "../ScrollBody";
+import TranslateButton from "../translation/TranslateButton";
+import UserText from "../UserText";
+import AnswerPanel from "./AnswerPanel";
+import {
+  CalendarFileButton,
+  DetailRow,
+  OwnerRow,
+  PeriodRow,
+  QueuedWritePanel,
+} from "./ItemDetails";
+
+export default function EventDetails({ event, isStored, canManage }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const translation = useTranslatedContent({
+    language: event.language,
+    texts: [event.title, event.description],
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: t("planner.deleteEventTitle"),
+      message: t("planner.deleteEventMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    showWriteToast(await deleteEvent(event), t("common.deleted"));
+    navigation.goBack();
+  }
+
+  return (
+    <ScrollBody>
+      <QueuedWritePanel write={event.write} />
+      <Panel>
+        <UserText
+          selectable
+          role="heading"
+          aria-level={2}
+          variant="title"
+          text={translation.getText(event.title)}
+        />
+        <PeriodRow item={event} />
+        {Boolean(event.location) && <DetailRow icon={MapPin} label={event.location} />}
+        <OwnerRow person={event.author} hint={t("planner.organiser")} />
+        {Boolean(event.description) && (
+          <UserText selectable text={translation.getText(event.description)} />
+        )}
+        <TranslateButton translation={translation} className="-my-2" />
+      </Panel>
+      {isStored && <AnswerPanel event={event} />}
+      {isStored && <CalendarFileButton item={event} />}
+      {canManage && (
+        <Button
+          variant="danger"
+          label={t("planner.deleteEvent")}
+          onPress={() => confirmDeletion().catch(showErrorToast)}
+        />
+      )}
+    </ScrollBody>
+  );
+}

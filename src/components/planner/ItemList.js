@@ -1,0 +1,14 @@
+import { FlashList } from "@shopify/flash-list";
+import ItemRow from "./ItemRow";
+
+export default function ItemList({ items, onOpenItem, ...listProps }) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <ItemRow item={item} onPress={onOpenItem} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import DoorOpen from "lucide-react-native/icons/door-open";
+import { useTranslation } from "react-i18next";
+import { useResources } from "../../hooks/planner/useResources";
+import useSearchText from "../../hooks/useSearchText";
+import ChoiceRow from "../ChoiceRow";
+import EmptyState from "../EmptyState";
+import PagedList from "../PagedList";
+import SearchField from "../SearchField";
+import Sheet from "../Sheet";
+
+/** Chooses the id of a resource or of one of `leadingOptions`, each an `{ id, name }`. */
+export default function ResourceSheet({ title, leadingOptions = [], value, onChange, onClose }) {
+  const { t } = useTranslation();
+  const { text, setText, search } = useSearchText();
+  const query = useResources(search);
+
+  const renderOption = ({ id, name, capacity }) => (
+    <ChoiceRow
+      key={id}
+      role="radio"
+      className="px-5"
+      label={name}
+      hint={capacity ? t("planner.capacity", { capacity }) : undefined}
+      value={id === value}
+      onChange={() => {
+        onClose();
+        onChange(id);
+      }}
+    />
+  );
+
+  return (
+    <Sheet isTall title={title} onClose={onClose}>
+      {leadingOptions.map(renderOption)}
+      <SearchField
+        className="px-4 py-2"
+        label={t("planner.searchResources")}
+        value={text}
+        onChange={setText}
+      />
+      <PagedList
+        query={query}
+        renderItem={renderOption}
+        empty={
+          <EmptyState
+            icon={DoorOpen}
+            title={t("planner.noResources")}
+            hint={search ? t("common.noResultsHint") : t("planner.noResourcesHint")}
+          />
+        }
+      />
+    </Sheet>
+  );
+}

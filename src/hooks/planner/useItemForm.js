@@ -1,0 +1,46 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { timestampSchema } from "../../../common/validation";
+import { toDay } from "../../helpers/planner/days";
+import { getDefaultSlot } from "../../helpers/planner/slots";
+import { showWriteToast } from "../../libs/toast";
+import { useQueuedWrite } from "../outbox/useQueuedWrites";
+import useDiscardGuard from "../useDiscardGuard";
+import useSchemaForm from "../useSchemaForm";
+import { saveItem } from "./writes";
+
+function getInitialPeriod({ start, end }) {
+  const isValid = [start, end].every((time) => timestampSchema.safeParse(time).success);
+  return isValid ? { start, end } : getDefaultSlot(toDay(new Date()));
+}
+
+/**
+ * The form of an event or a booking. Each field starts with its value in the refused write that
+ * the route names, or else in `item`, or else in `emptyValues`.
+ */
+export default function useItemForm({ type, schema, item, emptyValues }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const refusedWrite = useQueuedWrite(params.writeId);
+  // Changes are measured against the item as it was when the form opened.
+  const [original] = useState(item);
+
+  const defaults = { title: "", description: "", ...getInitialPeriod(params), ...emptyValues };
+  const knownValues = { ...defaults, ...original, ...refusedWrite?.request.data };
+  const form = useSchemaForm(
+    schema,
+    Object.fromEntries(Object.keys(defaults).map((field) => [field, knownValues[field]])),
+  );
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  async function saveValues(values, displayFields) {
+    const outcome = await saveItem({ type, original, values, displayFields, refusedWrite });
+    showWriteToast(outcome, t("common.saved"));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return { form, refusedWrite, saveValues };
+}

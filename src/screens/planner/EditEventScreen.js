@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+import EventForm from "../../components/planner/EventForm";
+import QueryState from "../../components/QueryState";
+import Screen from "../../components/Screen";
+import usePlannerItem from "../../hooks/planner/usePlannerItem";
+
+export default function EditEventScreen({ route }) {
+  const { t } = useTranslation();
+  const query = usePlannerItem("event", route.params.id);
+  return (
+    <Screen isPlain title={t("planner.editEvent")}>
+      <QueryState query={query}>{(event) => <EventForm event={event} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import { Platform } from "react-native";
+import {
+  createGroup,
+  createUser,
+  fillField,
+  pressAlertButton,
+  pressButton,
+  renderApp,
+} from "./support/app";
+
+const DAY = "2099-05-04";
+
+const toLocalDate = (time) => new Date(`${DAY}T${time}`);
+const PERIOD = { start: toLocalDate("10:00"), end: toLocalDate("11:00") };
+
+/** An admin with a new resource, which they have booked for PERIOD. */
+async function createBookedResource() {
+  const user = await createUser({ role: "admin" });
+  const { data: resource } = await user.api.post("/resources", {
+    name: `Room ${user.id}`,
+    capacity: 8,
+  });
+  const { data: booking } = await user.api.post("/bookings", {
+    resourceId: resource.id,
+    title: "Shift handover",
+    ...PERIOD,
+  });
+  return { user, resource, booking };
+}
+
+/** An editor with an event in PERIOD for a new group. */
+async function createOwnEvent() {
+  const user = await createUser({ role: "editor" });
+  const audienceGroupIds = [(await createGroup()).id];
+  const { data: event } = await user.api.post("/events", {
+    title: "Safety briefing",
+    audienceGroupIds,
+    ...PERIOD,
+  });
+  return { user, event };
+}
+
+async function pressRadio(name) {
+  fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+async function pickTime(fieldName, date) {
+  if (Platform.OS === "android") {
+    const openDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
+    await pressButton(fieldName);
+    act(() => openDialog.mock.lastCall[0].onValueChange({}, date));
+    return;
+  }
+  await pressButton(fieldName);
+  const [nativePicker] = screen.UNSAFE_getByType(DateTimePicker).children;
+  fireEvent(nativePicker, "change", { nativeEvent: { timestamp: date.getTime() } });
+  await pressButton("Done");
+}
+
+test("a new booking at a picked time shows in the day's list", async () => {
+  const { user, resource } = await createBookedResource();
+  await renderApp({ user, path: `planner?day=${DAY}&filter=mine` });
+  await pressButton("New booking");
+  await fillField("Title", "Team talk");
+  await pressButton("Resource");
+  await fillField("Search resources", resource.name);
+  await pressRadio(resource.name);
+  await pickTime(/^Start: time/, toLocalDate("06:15"));
+  await pressButton("Book");
+  expect(await screen.findByText(/6:15.*–.*7:15/)).toBeOnTheScreen();
+});
+
+test("the booking form shows the resource's capacity and busy times", async () => {
+  const { user, resource } = await createBookedResource();
+  await renderApp({ user, path: `planner?day=${DAY}&filter=${resource.id}` });
+  await pressButton("New booking");
+  expect(await screen.findByText("Capacity: 8")).toBeOnTheScreen();
+  expect(await screen.findByText(/^10:00.*11:00/)).toBeOnTheScreen();
+});
+
+test("a booking opens from the week's grid", async () => {
+  const { user } = await createBookedResource();
+  await renderApp({ user, path: `planner?day=${DAY}&filter=mine&view=week` });
+  fireEvent.press(await screen.findByLabelText(/^Shift handover/));
+  expect(await screen.findByText("Made this booking")).toBeOnTheScreen();
+});
+
+test("a link added to a booking's description opens in the browser", async () => {
+  const { user, booking } = await createBookedResource();
+  await renderApp({ user, path: `bookings/${booking.id}` });
+  await pressButton("Edit booking");
+  await fillField("Description", "(https://example.com/abc) ftp://example.com");
+  await pressButton("Save");
+  fireEvent.press(await screen.findByRole("link"));
+  expect(openURL).toHaveBeenCalledWith("https://example.com/abc");
+});
+
+test("cancelling a booking stores its state", async () => {
+  const { user, booking } = await createBookedResource();
+  await renderApp({ user, path: `bookings/${booking.id}` });
+  await pressButton("Cancel booking");
+  pressAlertButton("Yes, cancel it");
+  await screen.findAllByText("Booking cancelled");
+  expect((await user.api.get(`/bookings/${booking.id}`)).data.state).toBe("cancelled");
+});
+
+test("a new event needs an audience", async () => {
+  await renderApp({ user: await createUser({ role: "editor" }), path: "events/new" });
+  await fillField("Title", "Summer party");
+  await pressButton("Save");
+  expect(await screen.findByText("This field is required")).toBeOnTheScreen();
+});
+
+test("an event can be changed to last all day", async () => {
+  const { user, event } = await createOwnEvent();
+  await renderApp({ user, path: `events/${event.id}` });
+  await pressButton("Edit event");
+  fireEvent.press(await screen.findByRole("switch", { name: "All day" }));
+  await pressButton("Save");
+  await screen.findByText("Organiser");
+  const { data } = await user.api.get(`/events/${event.id}`);
+  expect(data).toMatchObject({ allDay: true, start: `${DAY}T00:00:00.000Z` });
+});
+
+test("answering maybe is counted, and lists nobody as going", async () => {
+  const { user, event } = await createOwnEvent();
+  await renderApp({ user, path: `events/${event.id}` });
+  await pressRadio("Maybe");
+  await pressButton(/Maybe: 1/);
+  expect(await screen.findByText("Nobody has given this answer")).toBeOnTheScreen();
+});
+
+test("a deleted event leaves the day's list", async () => {
+  const { user } = await createOwnEvent();
+  await renderApp({ user, path: `planner?day=${DAY}&filter=events` });
+  await pressButton(/Safety briefing/);
+  await pressButton("Delete event");
+  pressAlertButton("Delete");
+  expect(await screen.findByText("Nothing planned")).toBeOnTheScreen();
+});
