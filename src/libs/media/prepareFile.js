@@ -16,10 +16,17 @@ async function convertVideo(file, options) {
   }
 }
 
+async function convertImage(file) {
+  // The server converts what this device cannot decode, such as HEIC in most browsers.
+  const changes = await shrinkImage(file).catch(() => ({}));
+  const hasGrown = changes.mimeType === file.mimeType && changes.sizeBytes >= file.sizeBytes;
+  return hasGrown ? {} : changes;
+}
+
+/** Resolves to the fields of `file` that differ in the version to upload. */
 async function convertFile(file, kind, options) {
   if (kind === "video") return convertVideo(file, options);
-  // The server converts what this device cannot decode, such as HEIC in most browsers.
-  return isShrinkableImage(file) ? shrinkImage(file).catch(() => ({})) : {};
+  return isShrinkableImage(file) ? convertImage(file) : {};
 }
 
 /**

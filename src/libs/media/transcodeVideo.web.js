@@ -28,9 +28,10 @@ async function getVideoOptions(track, target) {
   return { ...target, codec: "avc", fit: "fill", frameRate };
 }
 
-/** AAC is copied. Other audio keeps its codec where the browser has no AAC encoder. */
-async function getAudioOptions() {
-  return (await canEncodeAudio("aac")) ? { codec: "aac" } : {};
+/** AAC is copied. Other audio becomes Opus where the browser has no AAC encoder. */
+async function getAudioOptions(track) {
+  const canOutputAac = (await track.getCodec()) === "aac" || (await canEncodeAudio("aac"));
+  return { codec: canOutputAac ? "aac" : "opus" };
 }
 
 async function convertInput(input, { signal, onProgress }) {
@@ -49,7 +50,7 @@ async function convertInput(input, { signal, onProgress }) {
     output,
     tracks: "primary",
     video: await getVideoOptions(track, target),
-    audio: await getAudioOptions(),
+    audio: getAudioOptions,
     // The input's tags include the recording location.
     tags: {},
     showWarnings: false,
