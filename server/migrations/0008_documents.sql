@@ -60,9 +60,11 @@ CREATE INDEX document_versions_by_media ON document_versions (media_id);
 -- audience or was created by them. A subfolder's audience can therefore only narrow its parent's.
 CREATE FUNCTION readable_folders(viewer_id uuid) RETURNS SETOF folders LANGUAGE sql STABLE AS $$
   SELECT * FROM folders folder
-  WHERE (SELECT bool_and(ancestor.created_by = viewer_id
-                         OR ancestor.audience_group_ids && (SELECT user_group_ids(viewer_id)))
-         FROM folders ancestor WHERE ancestor.id = ANY(folder.path_ids))
+  WHERE NOT EXISTS (
+    SELECT FROM unnest(folder.path_ids) ancestor_id
+    WHERE NOT (SELECT created_by = viewer_id
+                      OR audience_group_ids && (SELECT user_group_ids(viewer_id))
+               FROM folders WHERE id = ancestor_id))
 $$;
 
 -- For editors and admins, this function and the next include the bin.

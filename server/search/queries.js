@@ -50,40 +50,42 @@ export async function searchMessages(database, search) {
   });
 }
 
-/** Adds as `text` the first passage of each document's file that matches the most `terms`. */
-async function addPassages(database, documents, terms) {
+/** Adds each document's `file`, and as `text` its first passage with the most of `terms`. */
+async function addFileDetails(database, documents, terms) {
   if (documents.length === 0) return [];
-  const passages = await database.queryRows(
-    `SELECT (SELECT text FROM file_passages WHERE media_id = file.id
-             ORDER BY (SELECT count(*) FROM unnest($2::tsquery[]) term WHERE words @@ term) DESC,
-                      passage_index
-             LIMIT 1) AS text
-     FROM unnest($1::uuid[]) WITH ORDINALITY file (id, position) ORDER BY position`,
+  const details = await database.queryRows(
+    `SELECT media_json(file) AS file, coalesce((
+              SELECT text FROM file_passages WHERE media_id = file.id
+              ORDER BY (SELECT count(*) FROM unnest($2::tsquery[]) term WHERE words @@ term) DESC,
+                       passage_index
+              LIMIT 1), '') AS text
+     FROM unnest($1::uuid[]) WITH ORDINALITY listed (id, position)
+     JOIN media_files file USING (id) ORDER BY position`,
     [documents.map((document) => document.mediaId), terms],
   );
-  return documents.map((document, index) => ({ ...document, text: passages[index].text ?? "" }));
+  return documents.map((document, index) => ({ ...document, ...details[index] }));
 }
 
 /** Matches any part of a word, like the search in the Documents tab. */
 export async function searchDocumentTitles(database, { userId, text, terms, page }) {
   const documents = await database.queryRows(
-    `SELECT id, title, kind, media_id, updated_at AS date, updated_at AS sort_key
+    `SELECT id, title, media_id, updated_at AS date, updated_at AS sort_key
      FROM visible_documents($1)
      WHERE deleted_at IS NULL AND contains_words(search_title, $2)
        AND ($3::timestamptz IS NULL OR (updated_at, id) < ($3, $4))
      ORDER BY updated_at DESC, id DESC LIMIT $5`,
     [userId, text, ...page.after, page.fetchCount],
   );
-  return addPassages(database, documents, terms);
+  return addFileDetails(database, documents, terms);
 }
 
 /** Omits the documents that `searchDocumentTitles` finds. */
 export async function searchDocumentContents(database, search) {
   const documents = await searchEntityWords(database, search, {
     table: "document_words",
-    resultSql: `SELECT title, kind, media_id, updated_at AS date FROM visible_documents($5)
+    resultSql: `SELECT title, media_id, updated_at AS date FROM visible_documents($5)
                 WHERE id = candidate.id AND deleted_at IS NULL
                   AND NOT contains_words(search_title, input.search_text)`,
   });
-  return addPassages(database, documents, search.terms);
+  return addFileDetails(database, documents, search.terms);
 }

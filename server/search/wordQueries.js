@@ -54,7 +54,7 @@ function selectResults(database, search, { resultSql, candidateSql, candidateVal
   return database.queryRows(
     `SELECT candidate.id, sort_at AS sort_key, result.*
      FROM (SELECT $${values.length}::text AS search_text) input,
-          (SELECT * FROM (${candidateSql}) match ${NEWEST_FIRST}) candidate,
+          (${candidateSql}) candidate,
           LATERAL (${resultSql} LIMIT 1) result
      ${NEWEST_FIRST} LIMIT $4`,
     values,
@@ -63,9 +63,11 @@ function selectResults(database, search, { resultSql, candidateSql, candidateVal
 
 /** OFFSET 0 hides the outer ORDER BY from the planner, which would otherwise scan by time. */
 function buildIndexLookup(table, scopeCondition = "true") {
-  return `SELECT id, sort_at FROM ${table}
-          WHERE words @@ $6::tsquery AND ${scopeCondition} AND ${HAS_ALL_WORDS}
-            AND ${IS_AFTER_CURSOR} OFFSET 0`;
+  return `SELECT * FROM (
+            SELECT id, sort_at FROM ${table}
+            WHERE words @@ $6::tsquery AND ${scopeCondition} AND ${HAS_ALL_WORDS}
+              AND ${IS_AFTER_CURSOR} OFFSET 0) match
+          ${NEWEST_FIRST}`;
 }
 
 /** Searches `table`, which is post_words, event_words or document_words. */
@@ -115,9 +117,10 @@ export async function searchMessageWords(database, search, { chatIds, resultSql 
       candidateValues: [indexQuery, chatIds],
     });
   }
+  const chatScan = buildChatScan(`sort_at >= $7 AND ${HAS_ALL_WORDS}`, "$4");
   return selectResults(database, search, {
     resultSql,
-    candidateSql: buildChatScan(`sort_at >= $7 AND ${HAS_ALL_WORDS}`, "$4"),
+    candidateSql: `${chatScan} ${NEWEST_FIRST}`,
     candidateValues: [chatIds, cutoff],
   });
 }

@@ -164,7 +164,7 @@ export const SAMPLE_FOLDERS = [
     ],
   },
   {
-    name: "Bremen plant",
+    name: "Production",
     editor: "jonas",
     audience: ["bremen"],
     files: [
@@ -187,7 +187,7 @@ export const SAMPLE_FOLDERS = [
         files: [buildShiftPlan(-1, "ABC"), buildShiftPlan(0, "CAB"), buildShiftPlan(1, "BCA")],
       },
       {
-        name: "Night shift",
+        name: "Handover",
         audience: ["nightShift", "teamLeads"],
         files: [
           {
@@ -206,7 +206,7 @@ export const SAMPLE_FOLDERS = [
     ],
   },
   {
-    name: "Leipzig warehouse",
+    name: "Logistics",
     editor: "tomasz",
     audience: ["leipzig"],
     files: [
@@ -224,7 +224,7 @@ export const SAMPLE_FOLDERS = [
     ],
   },
   {
-    name: "Team leads",
+    name: "Leading a team",
     editor: "anke",
     audience: ["teamLeads"],
     files: [

@@ -49,7 +49,7 @@ export default function MoveForm({
             tree={tree}
             selectedId={targetId}
             excludedId={movedFolderId}
-            topLevelLabel={movedFolderId && t("documents.allDocuments")}
+            topLevelLabel={movedFolderId && t("documents.topLevel")}
             onSelect={setTargetId}
           />
         )}

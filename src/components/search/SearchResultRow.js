@@ -1,5 +1,4 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import FileText from "lucide-react-native/icons/file-text";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { View } from "react-native";
 import { formatDay, formatTimestamp } from "../../helpers/format";
@@ -7,14 +6,20 @@ import useOpenEntity from "../../hooks/useOpenEntity";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import IconTile from "../IconTile";
+import FileIcon from "../media/FileIcon";
 import Touchable from "../Touchable";
 import HighlightedText from "./HighlightedText";
 
 const TILES_BY_TYPE = {
   post: { icon: Newspaper, tone: "brand" },
-  document: { icon: FileText, tone: "info" },
   event: { icon: CalendarDays, tone: "success" },
 };
+
+function ResultIcon({ result }) {
+  if (result.person) return <Avatar person={result.person} />;
+  if (result.file) return <FileIcon file={result.file} />;
+  return <IconTile {...TILES_BY_TYPE[result.type]} />;
+}
 
 function formatResultDate({ date, allDay }) {
   // An all-day event starts at midnight UTC, and has that date in every time zone.
@@ -29,11 +34,7 @@ export default function SearchResultRow({ result, search }) {
       className="mx-4 mt-2 min-h-16 flex-row items-center gap-3 rounded-xl bg-surface p-3"
       onPress={() => openEntity(target, result)}
     >
-      {result.person ? (
-        <Avatar person={result.person} />
-      ) : (
-        <IconTile {...TILES_BY_TYPE[result.type]} />
-      )}
+      <ResultIcon result={result} />
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
           <HighlightedText

@@ -14,12 +14,10 @@ import AttachButton from "../../components/media/AttachButton";
 import DropZone from "../../components/media/DropZone";
 import NotificationBell from "../../components/notifications/NotificationBell";
 import Screen from "../../components/Screen";
-import SearchButton from "../../components/search/SearchButton";
 import useFolderTree from "../../hooks/documents/useFolderTree";
 import useLibraryFilters from "../../hooks/documents/useLibraryFilters";
 import { uploadDocuments } from "../../hooks/documents/writes";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
-import useIsStackRoot from "../../hooks/useIsStackRoot";
 import useLayout from "../../hooks/useLayout";
 
 /** The folder in the route parameter `id`, or without one the top level. */
@@ -27,7 +25,6 @@ export default function LibraryScreen({ navigation }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const isEditor = useHasRole("editor");
-  const isTabRoot = useIsStackRoot();
   const filters = useLibraryFilters();
   const folderTree = useFolderTree();
   const { folderId } = filters;
@@ -66,7 +63,6 @@ export default function LibraryScreen({ navigation }) {
   return (
     <Screen
       title={folder?.name ?? t("tabs.documents")}
-      start={isTabRoot ? <SearchButton /> : undefined}
       end={folderId ? folderButtons : topLevelButtons}
     >
       <View className="flex-1 flex-row">
