@@ -1,4 +1,13 @@
 import { registerRootComponent } from "expo";
 import App from "../App";
+import { createLocalPushService } from "./localPushService";
 
-registerRootComponent(App);
+// EXPO_PUBLIC_PUSH_SERVICE is "local", the default, or "none".
+const pushService =
+  process.env.EXPO_PUBLIC_PUSH_SERVICE === "none" ? undefined : createLocalPushService();
+
+function DevApp() {
+  return <App pushService={pushService} />;
+}
+
+registerRootComponent(DevApp);

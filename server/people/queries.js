@@ -39,14 +39,21 @@ const PERSON_COLUMNS = `
   ARRAY(SELECT name FROM groups JOIN group_members ON group_id = groups.id
         WHERE user_id = users.id AND NOT is_everyone ORDER BY name) AS group_names`;
 
+// 0 for a name with a word that starts with the search, so "ma" offers Maria before Fatima.
+const MATCH_RANK = `
+  (NOT ' ' || replace(search_name, '-', ' ') LIKE ALL ((SELECT word_prefix_patterns($1))::text[]))::int`;
+
 /** Lists active users whose name matches `search`, and who can see `entity`. */
 export function listPeople(database, { search, entity, page }) {
+  // Without a search all ranks are equal, and the name index gives the order.
+  const condition = search
+    ? `name_matches(search_name, $1)
+       AND ($4::int IS NULL OR (${MATCH_RANK}, search_name, id) > ($4, $5, $6))`
+    : "$1 = '' AND ($4::int IS NULL OR (search_name, id) > ($5, $6))";
   return database.queryRows(
-    `SELECT ${PERSON_COLUMNS} FROM users
-     WHERE deactivated_at IS NULL AND ($1 = '' OR name_matches(search_name, $1))
-       AND ($2::text IS NULL OR can_see(id, $2, $3))
-       AND ($4::text IS NULL OR (search_name, id) > ($4, $5))
-     ORDER BY search_name, id LIMIT $6`,
+    `SELECT ${PERSON_COLUMNS}, ${search ? MATCH_RANK : 0} AS match_rank FROM users
+     WHERE deactivated_at IS NULL AND ${condition} AND ($2::text IS NULL OR can_see(id, $2, $3))
+     ORDER BY match_rank, search_name, id LIMIT $7`,
     [search, entity?.type, entity?.id, ...page.after, page.fetchCount],
   );
 }

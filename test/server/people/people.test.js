@@ -6,7 +6,15 @@ const server = await startTestServer();
 after(() => server.stop());
 
 const viewer = await server.createUser({ displayName: "Viewer" });
-for (const displayName of ["Zoë", "Jörg", "Renée Alt", "Renée Neu", "Олена Коваль"]) {
+for (const displayName of [
+  "Zoë",
+  "Jörg",
+  "Fatima",
+  "Maria",
+  "Renée Alt",
+  "Renée Neu",
+  "Олена Коваль",
+]) {
   await server.createUser({ displayName });
 }
 await server.database.queryRows(
@@ -28,6 +36,7 @@ for (const [search, expectedNames] of [
   ["neu renee", ["Renée Neu"]],
   ["олена", ["Олена Коваль"]],
   ["Staff 2000", ["Staff 2000"]],
+  ["ma", ["Maria", "Fatima"]],
   ["%", []],
 ]) {
   test(`searching "${search}" finds ${JSON.stringify(expectedNames)}`, async () => {
