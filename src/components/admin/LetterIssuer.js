@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { describeError } from "../../helpers/errorText";
+import { useLetterIssuing } from "../../hooks/admin/useWelcomeLetters";
+import AppText from "../AppText";
+import Button from "../Button";
+import Notice from "../Notice";
+import LetterPrinter from "./LetterPrinter";
+import PasswordProgress from "./PasswordProgress";
+
+/** Issues and prints new letters for `scope`, a `{ groupIds?, userIds? }`. `children` choose it. */
+export default function LetterIssuer({ scope, disabled, children }) {
+  const { t } = useTranslation();
+  const { mutate, data, error, isPending } = useLetterIssuing();
+  if (isPending) return <PasswordProgress label={t("letters.issuing")} />;
+  if (data?.letters.length > 0) return <LetterPrinter users={data.letters} />;
+  return (
+    <View className="gap-3">
+      <AppText tone="muted">{t("letters.explanation")}</AppText>
+      {children}
+      {data && <Notice tone="success" message={t("letters.noneNeeded")} />}
+      {error && <Notice tone="danger" message={describeError(error)} />}
+      <Button label={t("letters.issue")} disabled={disabled} onPress={() => mutate(scope)} />
+    </View>
+  );
+}

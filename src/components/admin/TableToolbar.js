@@ -1,0 +1,23 @@
+import Plus from "lucide-react-native/icons/plus";
+import { View } from "react-native";
+import useLayout from "../../hooks/useLayout";
+import Button from "../Button";
+import IconButton from "../IconButton";
+import SearchField from "../SearchField";
+
+/** A table's search field for `searchText`, a `useSearchText` result, and its main action. */
+export default function TableToolbar({ searchLabel, searchText, addLabel, onAdd }) {
+  const { hasRail } = useLayout();
+  const addProps = { icon: Plus, label: addLabel, onPress: onAdd };
+  return (
+    <View className="flex-row items-center justify-between gap-3 bg-surface px-4 py-3">
+      <SearchField
+        className="max-w-md flex-1"
+        label={searchLabel}
+        value={searchText.text}
+        onChange={searchText.setText}
+      />
+      {onAdd && (hasRail ? <Button {...addProps} /> : <IconButton isPrimary {...addProps} />)}
+    </View>
+  );
+}

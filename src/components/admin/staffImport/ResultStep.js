@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Button from "../../Button";
+import Notice from "../../Notice";
+import Panel from "../../Panel";
+import ScrollBody from "../../ScrollBody";
+import SectionLabel from "../../SectionLabel";
+import LetterPrinter from "../LetterPrinter";
+
+export default function ResultStep({ result: { created, updated } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const counts = { createdCount: created.length, updatedCount: updated.length };
+  return (
+    <ScrollBody>
+      <Notice tone="success" message={t("staffImport.finished", counts)} />
+      {created.length > 0 && (
+        <Panel>
+          <SectionLabel>{t("letters.title")}</SectionLabel>
+          <LetterPrinter users={created} />
+        </Panel>
+      )}
+      <Button
+        variant="neutral"
+        label={t("staffImport.showUsers")}
+        onPress={() => navigation.replace("AdminUsers")}
+      />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import useDiscardGuard from "../useDiscardGuard";
+
+/** Asks before the screen closes while `hasUnprintedPasswords`, since they are shown only once. */
+export default function usePasswordGuard(hasUnprintedPasswords) {
+  const { t } = useTranslation();
+  useDiscardGuard(hasUnprintedPasswords, {
+    title: t("letters.leaveTitle"),
+    message: t("letters.leaveMessage"),
+    confirmLabel: t("letters.leave"),
+  });
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import ConsoleScreen from "../../components/admin/ConsoleScreen";
+import LetterIssuer from "../../components/admin/LetterIssuer";
+import { GroupFilter } from "../../components/admin/UserFilters";
+import AppText from "../../components/AppText";
+import Panel from "../../components/Panel";
+import QueryState from "../../components/QueryState";
+import ScrollBody from "../../components/ScrollBody";
+import { useUserCount, useUsers } from "../../hooks/admin/useAdminQueries";
+
+export default function AdminLettersScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const groupId = route.params?.groupId;
+  const filter = { status: "neverSignedIn", groupId };
+  const query = useUsers(filter);
+  const count = useUserCount(filter);
+  return (
+    <ConsoleScreen title={t("letters.title")}>
+      <QueryState query={query}>
+        {() => (
+          <ScrollBody>
+            <Panel>
+              <LetterIssuer scope={{ groupIds: groupId && [groupId] }} disabled={count === 0}>
+                <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+                  <AppText variant="strong" className="shrink">
+                    {count > 0 ? t("letters.recipientCount", { count }) : t("letters.noneNeeded")}
+                  </AppText>
+                  <GroupFilter
+                    value={groupId}
+                    onChange={(id) => navigation.setParams({ groupId: id })}
+                  />
+                </View>
+              </LetterIssuer>
+            </Panel>
+          </ScrollBody>
+        )}
+      </QueryState>
+    </ConsoleScreen>
+  );
+}

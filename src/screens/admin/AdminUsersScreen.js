@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import ConsoleScreen from "../../components/admin/ConsoleScreen";
+import UserTable from "../../components/admin/UserTable";
+
+export default function AdminUsersScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <ConsoleScreen title={t("admin.users")}>
+      <UserTable addLabel={t("admin.newUser")} onAdd={() => navigation.navigate("AdminNewUser")} />
+    </ConsoleScreen>
+  );
+}

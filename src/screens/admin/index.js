@@ -1,0 +1,14 @@
+export { default as AdminScreen } from "./AdminScreen";
+export { default as AdminAuditScreen } from "./AdminAuditScreen";
+export { default as AdminChannelScreen } from "./AdminChannelScreen";
+export { default as AdminChannelsScreen } from "./AdminChannelsScreen";
+export { default as AdminCompanyScreen } from "./AdminCompanyScreen";
+export { default as AdminGroupScreen } from "./AdminGroupScreen";
+export { default as AdminGroupsScreen } from "./AdminGroupsScreen";
+export { default as AdminImportScreen } from "./AdminImportScreen";
+export { default as AdminLettersScreen } from "./AdminLettersScreen";
+export { default as AdminNewUserScreen } from "./AdminNewUserScreen";
+export { default as AdminResourceScreen } from "./AdminResourceScreen";
+export { default as AdminResourcesScreen } from "./AdminResourcesScreen";
+export { default as AdminUserScreen } from "./AdminUserScreen";
+export { default as AdminUsersScreen } from "./AdminUsersScreen";
