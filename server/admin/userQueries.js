@@ -71,7 +71,8 @@ export function listUsersByIds(database, userIds) {
 export function listUsersByUsernames(database, usernames) {
   return database.queryRows(
     `SELECT requested_username, id, username, display_name, role, preferred_language, email,
-            erased_at IS NOT NULL AS is_erased, ${GROUP_NAMES} AS group_names
+            erased_at IS NOT NULL AS is_erased, deactivated_at IS NOT NULL AS is_deactivated,
+            ${GROUP_NAMES} AS group_names
      FROM unnest($1::text[]) requested_username
      JOIN users ON username_key = fold_username(requested_username)`,
     [usernames],

@@ -78,7 +78,8 @@ async function classifyRows(database, { table, groupIndex, actorId }) {
       );
     } else if (storedUser) {
       const previous = findPreviousValues(user, storedUser);
-      const entry = { row: row.number, id: storedUser.id, ...user };
+      const { id, isDeactivated } = storedUser;
+      const entry = { row: row.number, id, isDeactivated, ...user };
       if (Object.keys(previous).length > 0) lists.updated.push({ ...entry, previous });
       else lists.unchanged.push(entry);
     } else {

@@ -8,11 +8,10 @@ import AppText from "../AppText";
 import Chip from "../Chip";
 import IconButton from "../IconButton";
 import OptionSheet from "../OptionSheet";
-import Sheet from "../Sheet";
 import Spinner from "../Spinner";
 import ChipBar from "./ChipBar";
 import GroupSheet from "./GroupSheet";
-import LetterIssuer from "./LetterIssuer";
+import LettersDialog from "./LettersDialog";
 
 /** The actions for the selected `userIds`. In a group's table, `groupId` is the one to remove from. */
 export default function BulkActionBar({ userIds, groupId, onDone }) {
@@ -108,11 +107,7 @@ export default function BulkActionBar({ userIds, groupId, onDone }) {
           onClose={closeSheet}
         />
       )}
-      {sheetName === "letters" && (
-        <Sheet title={t("letters.title")} onClose={closeSheet}>
-          <LetterIssuer scope={{ userIds }} />
-        </Sheet>
-      )}
+      {sheetName === "letters" && <LettersDialog userIds={userIds} onClose={closeSheet} />}
     </View>
   );
 }

@@ -61,7 +61,7 @@ export default function DataTable({ label, columns, isRowSelected, ...listProps 
       className={joinClasses(
         rowClasses,
         "min-h-14 py-1",
-        isRowSelected?.(item) ? "bg-tint" : "bg-surface web:hover:bg-background",
+        isRowSelected?.(item) ? "bg-tint" : "bg-surface web:hover:bg-field",
       )}
     >
       {visibleColumns.map((column) => (

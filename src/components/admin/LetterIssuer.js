@@ -9,9 +9,9 @@ import LetterPrinter from "./LetterPrinter";
 import PasswordProgress from "./PasswordProgress";
 
 /** Issues and prints new letters for `scope`, a `{ groupIds?, userIds? }`. `children` choose it. */
-export default function LetterIssuer({ scope, disabled, children }) {
+export default function LetterIssuer({ scope, disabled, onIssue, children }) {
   const { t } = useTranslation();
-  const { mutate, data, error, isPending } = useLetterIssuing();
+  const { mutate, data, error, isPending } = useLetterIssuing(onIssue);
   if (isPending) return <PasswordProgress label={t("letters.issuing")} />;
   if (data?.letters.length > 0) return <LetterPrinter users={data.letters} />;
   return (

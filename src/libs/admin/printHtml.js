@@ -9,3 +9,6 @@ export async function printHtml(html) {
     if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
   }
 }
+
+/** The system's print dialog leaves no copy in the app; only the browser's version has one. */
+export function discardPrintedDocument() {}

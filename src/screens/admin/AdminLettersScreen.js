@@ -4,7 +4,10 @@ import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import LetterIssuer from "../../components/admin/LetterIssuer";
 import { GroupFilter } from "../../components/admin/UserFilters";
 import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import MenuSection from "../../components/MenuSection";
 import Panel from "../../components/Panel";
+import PersonRow from "../../components/people/PersonRow";
 import QueryState from "../../components/QueryState";
 import ScrollBody from "../../components/ScrollBody";
 import { useUserCount, useUsers } from "../../hooks/admin/useAdminQueries";
@@ -18,7 +21,7 @@ export default function AdminLettersScreen({ navigation, route }) {
   return (
     <ConsoleScreen title={t("letters.title")}>
       <QueryState query={query}>
-        {() => (
+        {(recipients) => (
           <ScrollBody>
             <Panel>
               <LetterIssuer scope={{ groupIds: groupId && [groupId] }} disabled={count === 0}>
@@ -33,6 +36,18 @@ export default function AdminLettersScreen({ navigation, route }) {
                 </View>
               </LetterIssuer>
             </Panel>
+            <MenuSection>
+              {recipients.map((user) => (
+                <PersonRow key={user.id} person={user} />
+              ))}
+            </MenuSection>
+            {query.hasNextPage && (
+              <Button
+                variant="text"
+                label={t("admin.showNeverSignedIn")}
+                onPress={() => navigation.navigate("AdminUsers", filter)}
+              />
+            )}
           </ScrollBody>
         )}
       </QueryState>

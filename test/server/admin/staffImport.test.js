@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
+import { createFileForm } from "../../../dev/apiClient.js";
 import { startTestServer } from "../../support/testServer.js";
 import {
   createAccount,
@@ -81,6 +82,29 @@ test("the same import twice at once creates each person once", async () => {
   assert.deepEqual(results.map(({ created }) => created.length).sort(), [0, 1]);
 });
 
+test("an import whose client disconnects during hashing creates nobody", async () => {
+  const rows = Array.from({ length: 81 }, () => `${createUsername()},Ana`);
+  const list = ["username,name", ...rows].join("\n");
+  const controller = new AbortController();
+  (await admin.connectSocket()).socket.once("passwords.progress", () => controller.abort());
+  await assert.rejects(
+    fetch(`${server.url}/users/import?apply=true`, {
+      method: "POST",
+      headers: { Authorization: `Bearer ${admin.token}` },
+      body: createFileForm("staff.csv", list),
+      signal: controller.signal,
+    }),
+  );
+  assert.equal((await applyList(list)).created.length, rows.length);
+});
+
+test("an import leaves a deactivated person deactivated", async () => {
+  const { id, username } = await server.createUser();
+  await admin.patch(`/users/${id}`, { status: "deactivated" });
+  await applyList(`username,name\n${username},Ana Neu`);
+  assert.equal((await findUser(username)).status, "deactivated");
+});
+
 test("one bad row keeps the good rows from being imported", async () => {
   const username = createUsername();
   const { code } = await applyList(`username,name,role\n${username},Ana,editor\nben,Ben,boss`);
@@ -100,7 +124,8 @@ test("missing columns and empty cells keep the stored values", async () => {
 });
 
 test("the groups cell replaces a person's groups", async () => {
-  const [oldGroup] = [await server.createGroup(), await server.createGroup("Sales, North")];
+  const oldGroup = await server.createGroup();
+  await server.createGroup("Sales, North");
   const { username } = await server.createUser({ groupIds: [oldGroup.id] });
   await applyList(`username;groups\n${username};sales, north`);
   assert.deepEqual((await findUser(username)).groupNames, ["Sales, North"]);

@@ -12,14 +12,16 @@ import PreviewTable from "./PreviewTable";
 /** The effects of the import that its rows do not make obvious. */
 function PreviewNotes({ preview }) {
   const { t } = useTranslation();
-  const { created, updated, columns, newGroupNames } = preview;
+  const { created, updated, unchanged, columns, newGroupNames } = preview;
   const ignoredHeaders = columns
     .filter(({ field, header }) => header && !field)
     .map(({ header }) => header);
   const adminCount = [...created, ...updated.filter(({ previous }) => previous.role)].filter(
     ({ role }) => role === "admin",
   ).length;
+  const deactivatedCount = [...updated, ...unchanged].filter((user) => user.isDeactivated).length;
   const notes = [
+    deactivatedCount > 0 && t("staffImport.deactivated", { count: deactivatedCount }),
     adminCount > 0 && t("staffImport.newAdmins", { count: adminCount }),
     newGroupNames.length > 0 &&
       t("staffImport.newGroups", { count: newGroupNames.length, names: newGroupNames.join(", ") }),

@@ -70,7 +70,11 @@ export default function PreviewTable({ label, query, entries }) {
       title: t("staffImport.details"),
       flex: 2,
       isSecondary: true,
-      renderCell: (entry) => <EntryDetails entry={entry} />,
+      renderCell: (entry) => (
+        <View className="py-1">
+          <EntryDetails entry={entry} />
+        </View>
+      ),
     },
   ];
   return (
