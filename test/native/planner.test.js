@@ -1,7 +1,5 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
-import { Platform } from "react-native";
 import {
   createGroup,
   createUser,
@@ -10,6 +8,7 @@ import {
   pressButton,
   renderApp,
 } from "./support/app";
+import { pickDate } from "./support/datePicker";
 
 const DAY = "2099-05-04";
 
@@ -47,19 +46,6 @@ async function pressRadio(name) {
   fireEvent.press(await screen.findByRole("radio", { name }));
 }
 
-async function pickTime(fieldName, date) {
-  if (Platform.OS === "android") {
-    const openDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
-    await pressButton(fieldName);
-    act(() => openDialog.mock.lastCall[0].onValueChange({}, date));
-    return;
-  }
-  await pressButton(fieldName);
-  const [nativePicker] = screen.UNSAFE_getByType(DateTimePicker).children;
-  fireEvent(nativePicker, "change", { nativeEvent: { timestamp: date.getTime() } });
-  await pressButton("Done");
-}
-
 test("a new booking at a picked time shows in the day's list", async () => {
   const { user, resource } = await createBookedResource();
   await renderApp({ user, path: `planner?day=${DAY}&filter=mine` });
@@ -68,7 +54,7 @@ test("a new booking at a picked time shows in the day's list", async () => {
   await pressButton("Resource");
   await fillField("Search resources", resource.name);
   await pressRadio(resource.name);
-  await pickTime(/^Start: time/, toLocalDate("06:15"));
+  await pickDate(/^Start: time/, toLocalDate("06:15"));
   await pressButton("Book");
   expect(await screen.findByText(/6:15.*–.*7:15/)).toBeOnTheScreen();
 });
