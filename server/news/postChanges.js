@@ -4,6 +4,7 @@ import { createFieldError } from "../../common/validation.js";
 import { extractPlainText, sanitizeRichText } from "../lib/richText.js";
 import { detectLanguage } from "../translation/detectLanguage.js";
 
+const MIN_TEASER_LENGTH = 80;
 const MAX_TEASER_LENGTH = 200;
 
 /** The stored values that a new post's input is applied to. */
@@ -23,8 +24,10 @@ export const EMPTY_POST = {
 };
 
 function createTeaser(bodyText) {
-  const text = bodyText.slice(0, MAX_TEASER_LENGTH).replaceAll("\n", " ");
-  if (bodyText.length <= MAX_TEASER_LENGTH) return text;
+  const paragraphEndIndex = bodyText.indexOf("\n", MIN_TEASER_LENGTH);
+  const leadingText = paragraphEndIndex < 0 ? bodyText : bodyText.slice(0, paragraphEndIndex);
+  const text = leadingText.slice(0, MAX_TEASER_LENGTH).replaceAll("\n", " ");
+  if (leadingText.length <= MAX_TEASER_LENGTH) return text;
   // Drops the cut word or, in a script without spaces, a cut surrogate pair.
   return `${text.replace(/ \S{0,30}$|[\uD800-\uDBFF]$/, "")}…`;
 }

@@ -102,10 +102,19 @@ async function addHistory(context, post, { ageHours, readShare, comments = [] })
   }
 }
 
+/** Spreads the acknowledgements over the four hours after their post was published. */
+function backdateAcknowledgements(database) {
+  return database.queryRows(
+    `UPDATE post_acknowledgements SET created_at = publish_at + random() * interval '4 hours'
+     FROM posts WHERE posts.id = post_id`,
+  );
+}
+
 export default async function loadNewsSamples(context) {
   const channelIds = await createChannels(context);
   for (const sample of POSTS) {
     const post = await createPost(context.users, channelIds[sample.channel], sample);
     if (post.state === "published") await addHistory(context, post, sample);
   }
+  await backdateAcknowledgements(context.database);
 }

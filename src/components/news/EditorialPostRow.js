@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { View } from "react-native";
-import { formatDate } from "../../helpers/format";
+import { formatDate, formatTimestamp } from "../../helpers/format";
 import { usePostWrites } from "../../hooks/news/usePostWrites";
 import Icon from "../Icon";
 import LabelWithHint from "../LabelWithHint";
@@ -15,6 +15,8 @@ export default function EditorialPostRow({ post }) {
   const write = usePostWrites(post.id).find(({ state }) => state !== "sent");
   const isDraft = post.state === "draft";
   const timestamp = isDraft ? post.updatedAt : (post.publishAt ?? post.updatedAt);
+  const time =
+    post.state === "scheduled" ? formatDate(timestamp, "dateTime") : formatTimestamp(timestamp);
   return (
     <View className="mx-4 mt-2 rounded-2xl bg-surface">
       <View className="flex-row items-center pe-1">
@@ -32,7 +34,7 @@ export default function EditorialPostRow({ post }) {
           </View>
           <LabelWithHint
             label={post.title}
-            hint={`${post.channelName} · ${formatDate(timestamp, "dateTime")}`}
+            hint={`${post.channelName} · ${time}`}
             numberOfLines={2}
           />
         </Touchable>

@@ -25,7 +25,11 @@ function applyLike(likeFields, { context: { postId } }) {
   updateFeedPost(postId, likeFields);
   queryClient.setQueryData(getPostKey(postId), (post) => post && { ...post, ...likeFields });
   // A request that started before the like would overwrite it with the old count.
-  return queryClient.invalidateQueries({ queryKey: ["news"], fetchStatus: "fetching" });
+  return queryClient.invalidateQueries({
+    queryKey: ["news"],
+    fetchStatus: "fetching",
+    refetchType: "all",
+  });
 }
 
 const cachePost = (post) => queryClient.setQueryData(getPostKey(post.id), post);

@@ -3,8 +3,7 @@ import { createPeopleQuery } from "../people/usePeople";
 
 /** The first page of `usePeople`, for code that cannot use a hook. A failed search finds nobody. */
 export async function findPeople(search, scope) {
-  const result = await queryClient
-    .fetchInfiniteQuery(createPeopleQuery(search, scope))
-    .catch(() => null);
+  const query = { ...createPeopleQuery(search, scope), networkMode: "always", retry: false };
+  const result = await queryClient.fetchInfiniteQuery(query).catch(() => null);
   return result?.pages[0].items ?? [];
 }

@@ -41,8 +41,7 @@ export function createPostQuery(postId) {
     queryKey: getPostKey(postId),
     async queryFn() {
       const post = await fetchPost(postId);
-      const { isLiked, likeCount, commentCount } = post;
-      updateFeedPost(postId, { isLiked, likeCount, commentCount });
+      updateFeedPost(postId, { commentCount: post.commentCount });
       return post;
     },
   };

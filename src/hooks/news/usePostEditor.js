@@ -85,7 +85,7 @@ export default function usePostEditor(session, defaultChannelId) {
         throw error;
       }
       allowLeaving();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     })();
   }
 

@@ -10,7 +10,11 @@ export default function PublishBar({ session, isSubmitting, onSubmit, children }
   const { t } = useTranslation();
   const [isScheduling, setIsScheduling] = useState(false);
   const { state } = session;
-  const buttonProps = { isCompact: true, disabled: isSubmitting, className: "grow md:grow-0" };
+  const buttonProps = {
+    isCompact: true,
+    disabled: isSubmitting,
+    className: "grow md:min-w-32 md:grow-0",
+  };
 
   function schedulePost(publishAt) {
     setIsScheduling(false);

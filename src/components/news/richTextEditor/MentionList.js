@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 const SEARCH_DELAY_MS = 150;
-const MAX_OPTION_COUNT = 5;
 const MAX_NAME_WORDS = 3;
 
 function usePeopleSearch(search, searchPeople) {
@@ -11,7 +10,7 @@ function usePeopleSearch(search, searchPeople) {
     let isCurrent = true;
     const timer = setTimeout(async () => {
       const people = search.split(" ").length > MAX_NAME_WORDS ? [] : await findPeople(search);
-      if (isCurrent) setResult({ search, people: people.slice(0, MAX_OPTION_COUNT) });
+      if (isCurrent) setResult({ search, people });
     }, SEARCH_DELAY_MS);
     return () => {
       isCurrent = false;
@@ -49,6 +48,10 @@ export default function MentionList({ suggestion, label, searchPeople }) {
   });
 
   useEffect(() => mount(listRef.current), [mount]);
+  useEffect(() => {
+    if (!highlightedId) return;
+    listRef.current.querySelector("[aria-selected=true]")?.scrollIntoView({ block: "nearest" });
+  }, [highlightedId]);
   useEffect(() => {
     const element = editor.view.dom;
     const listener = (event) => handleKeyDown(event);

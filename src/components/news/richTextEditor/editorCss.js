@@ -32,7 +32,8 @@ export default function createEditorCss(colors) {
       background: ${colors.surface}; color: inherit; font: inherit; font-size: 16px;
     }
     .editor-people {
-      position: absolute; z-index: 2; min-width: 200px; max-width: 260px; overflow: hidden; border-radius: 12px;
+      position: absolute; z-index: 2; min-width: 200px; max-width: 260px; max-height: 200px;
+      overflow: hidden auto; border-radius: 12px;
       border: 1px solid ${colors.border}; background: ${colors.surface}; box-shadow: 0 4px 16px ${colors.scrim}33;
     }
     .editor-people > div { display: grid; align-content: center; min-height: 44px; padding: 0 12px; cursor: pointer; }
