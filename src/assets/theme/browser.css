@@ -14,3 +14,8 @@ body :focus-visible {
 body .bg-brand:focus-visible {
   outline-offset: 2px;
 }
+
+/* Tailwind's reset overrides placeholderTextColor with a grey of too little contrast. */
+body :is(input, textarea)::placeholder {
+  color: rgb(var(--color-muted));
+}

@@ -1,6 +1,8 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
+import "./mocks/datePicker";
 import "./mocks/platform";
+import "./mocks/webView";
 import "./mocks/media";
 
 configure({ asyncUtilTimeout: 30_000 });
