@@ -132,6 +132,8 @@ test("protected values survive any model output", () => {
 
 for (const [input, output, expected] of [
   ["Yes", "Sí,", "Sí"],
+  ["Sí", "Yes.", "Yes"],
+  ["No", "No, not", "No"],
   ["No.", "No, no.", "No."],
   ["No, no", "No, no", "No, no"],
   ["Thanks!", "- Gracias.", "Gracias."],

@@ -44,7 +44,7 @@ function InstallHint({ languages }) {
         {t("translation.status.installHint")}
       </AppText>
       <AppText selectable variant="label" style={{ writingDirection: "ltr" }}>
-        {`npm run models -- ${missingCodes.join(" ")}`}
+        {`npm run models ${missingCodes.join(" ")}`}
       </AppText>
     </View>
   );
