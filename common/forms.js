@@ -3,11 +3,12 @@ import { defineErrors } from "./errors.js";
 import { hasRole, personSchema } from "./people.js";
 import {
   createQuestionsSchema,
-  descriptionSchema,
+  creationShape,
+  editorShape,
   FORM_QUESTION_KINDS,
   getQuestionTexts,
+  questionnaireShape,
   questionSchema,
-  titleSchema,
 } from "./questions.js";
 import { audienceSchema, createTextSchema, idSchema } from "./validation.js";
 
@@ -20,16 +21,13 @@ export const FORM_ERRORS = defineErrors({
 });
 
 const formShape = {
-  title: titleSchema,
-  description: descriptionSchema,
+  ...questionnaireShape,
   fields: createQuestionsSchema(FORM_QUESTION_KINDS),
-  audienceGroupIds: audienceSchema,
 };
 
 export const formInputSchema = z.object({
   ...formShape,
-  id: z.optional(idSchema),
-  description: z._default(descriptionSchema, ""),
+  ...creationShape,
   audienceGroupIds: z.optional(audienceSchema),
   ownerId: z.optional(idSchema),
 });
@@ -38,11 +36,7 @@ export const formChangesSchema = z.partial(
   z.object({ ...formShape, ownerId: idSchema, state: z.enum(FORM_STATES) }),
 );
 
-/** The editor also asks for an audience, since an empty one is nobody. */
-export const formEditorSchema = z.object({
-  ...formShape,
-  audienceGroupIds: audienceSchema.check(z.minLength(1)),
-});
+export const formEditorSchema = z.object({ ...formShape, ...editorShape });
 
 /** What an entry carries beside `answers`, whose rules depend on `formVersion`. */
 export const entryEnvelopeSchema = z.object({

@@ -1,5 +1,11 @@
 import * as z from "zod/mini";
-import { createCheck, createIdListSchema, createTextSchema } from "./validation.js";
+import {
+  audienceSchema,
+  createCheck,
+  createIdListSchema,
+  createTextSchema,
+  idSchema,
+} from "./validation.js";
 
 export const SURVEY_QUESTION_KINDS = ["single", "multi", "scale", "text"];
 export const FORM_QUESTION_KINDS = [...SURVEY_QUESTION_KINDS, "date", "number", "photo"];
@@ -9,8 +15,21 @@ export const MAX_OPTIONS = 100;
 export const MAX_PHOTOS = 10;
 export const MAX_ANSWER_LENGTH = 5000;
 
-export const titleSchema = createTextSchema(150);
-export const descriptionSchema = createTextSchema(2000, { allowEmpty: true });
+/** The fields that a survey and a form have in common. */
+export const questionnaireShape = {
+  title: createTextSchema(150),
+  description: createTextSchema(2000, { allowEmpty: true }),
+  audienceGroupIds: audienceSchema,
+};
+
+/** What a create request changes in `questionnaireShape`. */
+export const creationShape = {
+  id: z.optional(idSchema),
+  description: z._default(questionnaireShape.description, ""),
+};
+
+/** What the editor changes in `questionnaireShape`: it refuses an empty audience, which is nobody. */
+export const editorShape = { audienceGroupIds: audienceSchema.check(z.minLength(1)) };
 
 export const hasOptions = ({ kind }) => kind === "single" || kind === "multi";
 

@@ -3,13 +3,14 @@ import { defineErrors } from "./errors.js";
 import { personSchema } from "./people.js";
 import {
   createQuestionsSchema,
-  descriptionSchema,
+  creationShape,
+  editorShape,
   getQuestionTexts,
+  questionnaireShape,
   questionSchema,
   SURVEY_QUESTION_KINDS,
-  titleSchema,
 } from "./questions.js";
-import { audienceSchema, idSchema, timestampSchema } from "./validation.js";
+import { timestampSchema } from "./validation.js";
 
 export const SURVEY_STATES = ["draft", "open", "closed"];
 
@@ -24,10 +25,8 @@ export const SURVEY_ERRORS = defineErrors({
 });
 
 const surveyShape = {
-  title: titleSchema,
-  description: descriptionSchema,
+  ...questionnaireShape,
   questions: createQuestionsSchema(SURVEY_QUESTION_KINDS),
-  audienceGroupIds: audienceSchema,
   closesAt: timestampSchema,
   anonymous: z.boolean(),
   showResults: z.boolean(),
@@ -35,8 +34,7 @@ const surveyShape = {
 
 export const surveyInputSchema = z.object({
   ...surveyShape,
-  id: z.optional(idSchema),
-  description: z._default(descriptionSchema, ""),
+  ...creationShape,
   anonymous: z._default(z.boolean(), false),
   showResults: z._default(z.boolean(), false),
   state: z._default(z.enum(["draft", "open"]), "draft"),
@@ -46,11 +44,7 @@ export const surveyChangesSchema = z.partial(
   z.object({ ...surveyShape, state: z.enum(SURVEY_STATES) }),
 );
 
-/** The editor also asks for an audience, since an empty one is nobody. */
-export const surveyEditorSchema = z.object({
-  ...surveyShape,
-  audienceGroupIds: audienceSchema.check(z.minLength(1)),
-});
+export const surveyEditorSchema = z.object({ ...surveyShape, ...editorShape });
 
 export const surveySchema = z.looseObject({
   id: z.string(),

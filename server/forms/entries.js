@@ -6,11 +6,17 @@ import { createFieldError, parseInput } from "../../common/validation.js";
 import { requireFound } from "../lib/errors.js";
 import { setHeldMedia } from "../media/holders.js";
 import { notifyUsers } from "../notifications/notify.js";
+import { detectLanguage } from "../translation/detectLanguage.js";
 import { findEntry, insertEntry, updateEntryState } from "./entryQueries.js";
 import { findForm, findFormVersion, lockFormForShare } from "./queries.js";
 
 function emitEntryChange(transaction, realtime, userIds) {
   transaction.afterCommit(() => realtime.emitChange({ userIds }, ["forms", "entries"]));
+}
+
+function detectAnswerLanguage(fields, answers, sender) {
+  const texts = fields.filter(({ kind }) => kind === "text").map(({ id }) => answers[id] ?? "");
+  return detectLanguage(texts.join("\n"), sender.language);
 }
 
 /** Attaches the photos one field at a time, so that an error names the field that caused it. */
@@ -32,11 +38,8 @@ async function attachPhotos(transaction, { id, userId, answers }, fields) {
  * Stores the answers in the request `body` as entry `id`. They are checked against `formVersion`, by
  * default the current one, since a form can be edited while an entry waits in an outbox.
  */
-export async function submitEntry(
-  transaction,
-  realtime,
-  { id, userId, formId, formVersion, body },
-) {
+export async function submitEntry(transaction, realtime, { id, user, formId, formVersion, body }) {
+  const userId = user.id;
   await lockFormForShare(transaction, formId);
   const form = requireFound(await findForm(transaction, userId, formId));
   if (form.state === "closed") throw new ApiError(FORM_ERRORS.form_closed);
@@ -47,7 +50,8 @@ export async function submitEntry(
 
   const { answers } = parseInput(createAnswersInputSchema(wording.fields), body);
   const photoIds = [...new Set(getPhotoIds(wording.fields, answers))];
-  const entry = { id, formId, formVersion: version, userId, answers, photoIds };
+  const language = detectAnswerLanguage(wording.fields, answers, user);
+  const entry = { id, formId, formVersion: version, userId, answers, language, photoIds };
   await insertEntry(transaction, entry);
   await attachPhotos(transaction, entry, wording.fields);
   await notifyUsers(transaction, realtime, {
@@ -61,18 +65,20 @@ export async function submitEntry(
 }
 
 /** Returns the entry, or throws 404. With `formId`, the entry must belong to that form. */
-export async function requireEntry(database, { userId, entryId, formId }) {
-  const entry = requireFound(await findEntry(database, userId, entryId));
+export async function requireEntry(database, { user, entryId, formId }) {
+  const entry = requireFound(await findEntry(database, user.id, entryId));
   if (formId && entry.formId !== formId) throw new ApiError(ERRORS.not_found);
   return entry;
 }
 
 /** Marks an entry as handled or reopens it, and returns the changed entry. */
-export async function changeEntry(transaction, realtime, { userId, entryId, formId, changes }) {
+export async function changeEntry(transaction, realtime, { user, entryId, formId, changes }) {
+  const userId = user.id;
   await lockFormForShare(transaction, formId);
-  const { canHandle } = await requireEntry(transaction, { userId, entryId, formId });
+  const { canHandle } = await requireEntry(transaction, { user, entryId, formId });
   if (!canHandle) throw new ApiError(ERRORS.forbidden);
-  await updateEntryState(transaction, entryId, { ...changes, handlerId: userId });
+  const replyLanguage = changes.reply ? detectLanguage(changes.reply, user.language) : null;
+  await updateEntryState(transaction, entryId, { ...changes, replyLanguage, handlerId: userId });
   const entry = await findEntry(transaction, userId, entryId);
   if (entry.state === "handled") {
     await notifyUsers(transaction, realtime, {

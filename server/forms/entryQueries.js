@@ -4,8 +4,8 @@ import { ENTRY_STATES } from "../../common/forms.js";
 const ENTRY_SELECT = `
   SELECT entry.id, entry.form_id, form_version, wording.title AS form_title, wording.fields,
          form.language AS form_language, user_id, person_json(sender) AS "user", answers,
-         media_list_json(photo_ids) AS photos, entry.state, reply,
-         person_json(handler) AS handled_by, handled_at, entry.created_at,
+         media_list_json(photo_ids) AS photos, entry.language, entry.state, reply,
+         reply_language, person_json(handler) AS handled_by, handled_at, entry.created_at,
          form.owner_id = $1 AS can_handle
   FROM entry
   JOIN forms form ON form.id = entry.form_id
@@ -68,23 +68,25 @@ export function listOwnedForms(database, ownerId) {
 }
 
 export async function insertEntry(transaction, entry) {
-  const { id, formId, formVersion, userId, answers, photoIds } = entry;
+  const { id, formId, formVersion, userId, answers, language, photoIds } = entry;
   await transaction.queryRows(
-    `INSERT INTO form_entries (id, form_id, form_version, user_id, answers, photo_ids)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [id, formId, formVersion, userId, JSON.stringify(answers), photoIds],
+    `INSERT INTO form_entries (id, form_id, form_version, user_id, answers, language, photo_ids)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    [id, formId, formVersion, userId, JSON.stringify(answers), language, photoIds],
   );
 }
 
 /** Sets `state`, and `reply` if given. Reopening clears the reply; a repeat keeps `handledAt`. */
-export async function updateEntryState(transaction, entryId, { state, reply, handlerId }) {
+export async function updateEntryState(transaction, entryId, changes) {
+  const { state, reply, replyLanguage, handlerId } = changes;
   await transaction.queryRows(
     `UPDATE form_entries SET
        state = $2,
        reply = CASE WHEN $2 = 'handled' THEN coalesce($3, reply) ELSE '' END,
+       reply_language = coalesce($5, reply_language),
        handler_id = CASE WHEN $2 = 'handled' THEN $4::uuid END,
        handled_at = CASE WHEN $2 = 'handled' THEN coalesce(handled_at, now()) END
      WHERE id = $1`,
-    [entryId, state, reply, handlerId],
+    [entryId, state, reply, handlerId, replyLanguage],
   );
 }

@@ -35,7 +35,7 @@ export function registerFormEntries(app, { database, realtime }) {
   });
 
   app.get("/form-entries/:entryId", async ({ params, user }, response) => {
-    response.json(await requireEntry(database, { userId: user.id, entryId: params.entryId }));
+    response.json(await requireEntry(database, { user, entryId: params.entryId }));
   });
 
   app.get("/forms/:id/entries", async ({ params, query, user }, response) => {
@@ -46,7 +46,7 @@ export function registerFormEntries(app, { database, realtime }) {
 
   app.post("/forms/:id/entries", async ({ body, params, user }, response) => {
     const envelope = parseInput(entryEnvelopeSchema, body);
-    const scope = { userId: user.id, formId: params.id };
+    const scope = { user, formId: params.id };
     const claim = { id: envelope.id, type: "formEntry", userId: user.id };
     const entryId = await createOnce(database, claim, (transaction, id) =>
       submitEntry(transaction, realtime, { ...scope, id, formVersion: envelope.formVersion, body }),
@@ -55,13 +55,13 @@ export function registerFormEntries(app, { database, realtime }) {
   });
 
   app.get("/forms/:id/entries/:entryId", async ({ params, user }, response) => {
-    const scope = { userId: user.id, formId: params.id, entryId: params.entryId };
+    const scope = { user, formId: params.id, entryId: params.entryId };
     response.json(await requireEntry(database, scope));
   });
 
   app.patch("/forms/:id/entries/:entryId", async ({ body, params, user }, response) => {
     const changes = parseInput(entryChangesSchema, body);
-    const scope = { userId: user.id, formId: params.id, entryId: params.entryId };
+    const scope = { user, formId: params.id, entryId: params.entryId };
     const entry = await database.runTransaction((transaction) =>
       changeEntry(transaction, realtime, { ...scope, changes }),
     );

@@ -15,7 +15,7 @@ CREATE TABLE surveys (
   closes_at timestamptz(3) NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX surveys_by_closing_time ON surveys (is_draft, closes_at, id);
+CREATE INDEX surveys_by_closing_time ON surveys (closes_at, id);
 CREATE TRIGGER groups_leave_surveys AFTER DELETE ON groups
   FOR EACH ROW EXECUTE FUNCTION remove_group_from_audiences('surveys');
 

@@ -34,9 +34,12 @@ CREATE TABLE form_entries (
   form_version integer NOT NULL,
   user_id uuid NOT NULL REFERENCES users,
   answers jsonb NOT NULL,
+  -- The language of the free-text answers.
+  language text,
   photo_ids uuid[] NOT NULL,
   state text NOT NULL DEFAULT 'submitted' CHECK (state IN ('submitted', 'handled')),
   reply text NOT NULL DEFAULT '',
+  reply_language text,
   handler_id uuid REFERENCES users,
   handled_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),

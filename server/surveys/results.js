@@ -1,6 +1,7 @@
 import { ApiError, ERRORS } from "../../common/errors.js";
 import { SCALE_VALUES } from "../../common/questions.js";
 import { requireFound } from "../lib/errors.js";
+import { detectLanguage } from "../translation/detectLanguage.js";
 import { flushAnswerBuffer } from "./answerBuffer.js";
 import { findSurvey } from "./queries.js";
 
@@ -20,8 +21,8 @@ export async function prepareResults(database, userId, surveyId) {
  * Lists the answers to a text question in a stable, random order. An item's id hashes the random id
  * of its response with `questionId`, so neither id nor position links two answers of one person.
  */
-export function listTexts(database, { surveyId, questionId, includesPeople, afterId, limit }) {
-  return database.queryRows(
+export async function listTexts(database, { survey, questionId, includesPeople, afterId, limit }) {
+  const items = await database.queryRows(
     `SELECT item.id, item.text, person_json(person) AS person
      FROM (SELECT md5(id::text || $2) COLLATE "C" AS id, answers ->> $2 AS text, user_id
            FROM survey_responses
@@ -30,8 +31,10 @@ export function listTexts(database, { surveyId, questionId, includesPeople, afte
            ORDER BY 1 LIMIT $4) item
      LEFT JOIN users person ON $5 AND person.id = item.user_id
      ORDER BY item.id`,
-    [surveyId, questionId, afterId, limit, includesPeople],
+    [survey.id, questionId, afterId, limit, includesPeople],
   );
+  // Detected from the text alone, because a stored language of the writer could identify them.
+  return items.map((item) => ({ ...item, language: detectLanguage(item.text, survey.language) }));
 }
 
 /** The audience includes participants who have left it since, so the rate never exceeds 100%. */
@@ -91,7 +94,7 @@ export function readResults(database, survey, { includesPeople }) {
     const questions = survey.questions.map((question) => addTotals(question, countRows));
     for (const question of questions.filter(({ kind }) => kind === "text")) {
       question.texts = await listTexts(transaction, {
-        surveyId: survey.id,
+        survey,
         questionId: question.id,
         includesPeople,
         limit: EMBEDDED_TEXT_COUNT,

@@ -94,7 +94,7 @@ export function registerSurveys(app, { database, jobs, realtime }) {
     if (question?.kind !== "text") throw createFieldError("questionId");
     const page = parsePage(query, [z.string()]);
     const texts = await listTexts(database, {
-      surveyId: survey.id,
+      survey,
       questionId: question.id,
       includesPeople: hasRole(user, "editor"),
       afterId: page.after[0],

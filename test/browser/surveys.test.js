@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { answerSurvey, createSurvey } from "../server/surveys/fixtures.js";
-import { clickButton, expectText } from "../support/browser.js";
+import { answerSurvey, createSurvey, SURVEY_QUESTIONS } from "../server/surveys/fixtures.js";
+import { clickButton, expectNoText, expectText } from "../support/browser.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 
 const { server, openPage } = await startBrowserSuite();
@@ -56,6 +56,19 @@ test("an editor builds, reorders, previews and opens a survey", async () => {
       ["single", "Which day?", ["Friday", "Saturday"]],
     ],
   );
+});
+
+test("the builder marks a repeated option until it is corrected", async () => {
+  const { editor, survey } = await createScenario({
+    questions: [SURVEY_QUESTIONS[0]],
+    state: "draft",
+  });
+  const page = await openPage({ user: editor, path: `surveys/editor?id=${survey.id}` });
+  await fillField(page, "Option 2", "Early");
+  await clickButton(page, "Save draft");
+  await expectText(page, "This appears twice");
+  await fillField(page, "Option 2", "Night");
+  await expectNoText(page, "This appears twice");
 });
 
 test("a survey that was closed early can be duplicated as a draft", async () => {

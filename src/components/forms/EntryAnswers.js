@@ -6,6 +6,7 @@ import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
 import AppText from "../AppText";
 import AttachmentList from "../media/AttachmentList";
 import IntroPanel from "../questions/IntroPanel";
+import TranslatableText from "../questions/TranslatableText";
 import UserText from "../UserText";
 
 function AnswerValue({ entry, field, getText }) {
@@ -15,6 +16,7 @@ function AnswerValue({ entry, field, getText }) {
   if (field.kind === "photo") {
     return <AttachmentList files={entry.photos.filter(({ id }) => answer.includes(id))} />;
   }
+  if (field.kind === "text") return <TranslatableText text={answer} language={entry.language} />;
   return <UserText selectable text={formatAnswer(field, answer, getText)} />;
 }
 

@@ -48,7 +48,7 @@ export default function OptionsEditor({ form, name, minCount }) {
   }
 
   return (
-    <Field error={fieldState.error?.message}>
+    <Field label={t("questions.options")} error={fieldState.error?.message}>
       {options.map(renderOption)}
       {options.length < MAX_OPTIONS && (
         <Button

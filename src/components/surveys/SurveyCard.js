@@ -36,10 +36,11 @@ export default function SurveyCard({ survey, queuedResponse }) {
       </Touchable>
       <WriteStatus write={queuedResponse} />
       {(hasAnswerAction || survey.canSeeResults) && (
-        <View className="flex-row flex-wrap justify-end gap-2 border-t border-border pt-3">
+        <View className="flex-row flex-wrap gap-2">
           {survey.canSeeResults && (
             <Button
               isCompact
+              className="grow"
               variant="secondary"
               icon={ChartColumn}
               label={t("surveys.results")}
@@ -49,6 +50,7 @@ export default function SurveyCard({ survey, queuedResponse }) {
           {hasAnswerAction && (
             <Button
               isCompact
+              className="grow"
               label={t("surveys.answer")}
               disabled={!canAnswerSurvey(survey) || Boolean(queuedResponse)}
               onPress={openSurvey}

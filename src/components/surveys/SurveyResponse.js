@@ -1,3 +1,4 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { canAnswerSurvey } from "../../../common/surveys";
 import useResponseForm from "../../hooks/surveys/useResponseForm";
@@ -11,7 +12,7 @@ import SubmitError from "../questions/SubmitError";
 function ResponseStatus({ survey, queuedResponse }) {
   const { t } = useTranslation();
   if (survey.answered || queuedResponse?.state === "sent") {
-    return <Notice message={t("surveys.answeredNotice")} />;
+    return <Notice icon={CircleCheck} message={t("surveys.answeredNotice")} />;
   }
   if (queuedResponse) return <WriteStatus write={queuedResponse} />;
   return <Notice message={t("errors.survey_closed")} />;
@@ -35,12 +36,14 @@ export default function SurveyResponse({ survey, queuedResponse, refusedWrite, g
       ) : (
         <ResponseStatus survey={survey} queuedResponse={queuedResponse} />
       )}
-      <Button
-        label={t("surveys.sendAnswers")}
-        disabled={!canAnswer}
-        isBusy={isSubmitting}
-        onPress={sendResponse}
-      />
+      {survey.state === "open" && (
+        <Button
+          label={t("surveys.sendAnswers")}
+          disabled={!canAnswer}
+          isBusy={isSubmitting}
+          onPress={sendResponse}
+        />
+      )}
     </>
   );
 }

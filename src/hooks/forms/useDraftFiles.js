@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
+import { ApiError } from "../../../common/errors";
+import { CLIENT_ERRORS } from "../../api/errors";
 import { getDraft, saveDraft } from "../../libs/drafts";
 import { getFileStore } from "../../libs/media/fileStore";
+import { showErrorToast } from "../../libs/toast";
 
 /**
  * Local files that survive leaving the screen and restarting the app, under the draft `key`. Their
@@ -24,8 +27,12 @@ export default function useDraftFiles(key) {
 
   async function addFiles(newFiles) {
     setFiles((previousFiles) => [...previousFiles, ...newFiles]);
-    const savedFiles = await Promise.all(newFiles.map(fileStore.save));
-    await saveDraft(key, [...(getDraft(key) ?? []), ...savedFiles]);
+    try {
+      const savedFiles = await Promise.all(newFiles.map(fileStore.save));
+      await saveDraft(key, [...(getDraft(key) ?? []), ...savedFiles]);
+    } catch {
+      showErrorToast(new ApiError(CLIENT_ERRORS.storage_full));
+    }
   }
 
   async function clearFiles() {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { entryChangesSchema } from "../../../common/forms";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
-import { submitWithToast } from "../questions/answerActions";
+import { submitAction } from "../../libs/outbox/submitAction";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
 import { createEntryChangeWrite } from "./formWrites";
@@ -25,10 +25,7 @@ export default function useEntryHandling(entry, refusedWrite) {
   function reopenEntry() {
     // The server withdraws the reply, so it returns to the field for correction.
     form.reset({ ...BLANK_VALUES, reply: entry.reply });
-    return submitWithToast(
-      createEntryChangeWrite(entry, { state: "submitted" }),
-      t("common.saved"),
-    );
+    return submitAction(createEntryChangeWrite(entry, { state: "submitted" }), t("common.saved"));
   }
 
   return { form, markHandled, reopenEntry };

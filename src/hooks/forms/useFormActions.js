@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { formatPersonName } from "../../helpers/format";
 import { confirmAction } from "../../libs/confirmation";
-import { downloadExport, submitWithToast } from "../questions/answerActions";
+import { downloadExport } from "../../libs/downloadExport";
+import { submitAction } from "../../libs/outbox/submitAction";
 import { createFormWrite } from "./formWrites";
 
 export function exportEntries(form) {
@@ -15,10 +16,7 @@ export default function useFormActions(form) {
   const url = `/forms/${form.id}`;
 
   function changeForm(data) {
-    return submitWithToast(
-      createFormWrite(form, { method: "PATCH", url, data }),
-      t("common.saved"),
-    );
+    return submitAction(createFormWrite(form, { method: "PATCH", url, data }), t("common.saved"));
   }
 
   async function handOverForm(person) {
@@ -38,7 +36,7 @@ export default function useFormActions(form) {
       isDestructive: true,
     });
     const write = createFormWrite(form, { method: "DELETE", url });
-    if (isConfirmed && (await submitWithToast(write, t("common.deleted")))) navigation.goBack();
+    if (isConfirmed && (await submitAction(write, t("common.deleted")))) navigation.goBack();
   }
 
   return { setFormState: (state) => changeForm({ state }), handOverForm, deleteForm };

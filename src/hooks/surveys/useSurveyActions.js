@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { confirmAction } from "../../libs/confirmation";
-import { submitWithToast } from "../questions/answerActions";
+import { submitAction } from "../../libs/outbox/submitAction";
 import { createSurveyWrite } from "./surveyWrites";
 
 export default function useSurveyActions(survey) {
@@ -17,7 +17,7 @@ export default function useSurveyActions(survey) {
     });
     if (!isConfirmed) return;
     const request = { method: "PATCH", url, data: { state: "closed" } };
-    await submitWithToast(createSurveyWrite(survey, request), t("common.saved"));
+    await submitAction(createSurveyWrite(survey, request), t("common.saved"));
   }
 
   async function deleteSurvey() {
@@ -29,7 +29,7 @@ export default function useSurveyActions(survey) {
     });
     if (!isConfirmed) return;
     const write = createSurveyWrite(survey, { method: "DELETE", url });
-    if (await submitWithToast(write, t("common.deleted"))) navigation.goBack();
+    if (await submitAction(write, t("common.deleted"))) navigation.goBack();
   }
 
   return { closeSurvey, deleteSurvey };

@@ -5,10 +5,10 @@ import EntryStatePill from "../../components/forms/EntryStatePill";
 import PersonWithTime from "../../components/forms/PersonWithTime";
 import Panel from "../../components/Panel";
 import QueryState from "../../components/QueryState";
+import TranslatableText from "../../components/questions/TranslatableText";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import SectionLabel from "../../components/SectionLabel";
-import UserText from "../../components/UserText";
 import { useEntry } from "../../hooks/forms/useEntries";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
 
@@ -30,7 +30,9 @@ export default function FormEntryScreen({ route }) {
               <Panel>
                 <SectionLabel>{t("forms.handledBy")}</SectionLabel>
                 <PersonWithTime person={entry.handledBy} time={entry.handledAt} />
-                {Boolean(entry.reply) && <UserText selectable text={entry.reply} />}
+                {Boolean(entry.reply) && (
+                  <TranslatableText text={entry.reply} language={entry.replyLanguage} />
+                )}
               </Panel>
             )}
             <EntryAnswers entry={entry} />

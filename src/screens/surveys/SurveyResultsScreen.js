@@ -5,8 +5,8 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import SurveyResults from "../../components/surveys/SurveyResults";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
-import { downloadExport } from "../../hooks/questions/answerActions";
 import { useSurvey, useSurveyResults } from "../../hooks/surveys/useSurveys";
+import { downloadExport } from "../../libs/downloadExport";
 
 export default function SurveyResultsScreen({ route }) {
   const { t } = useTranslation();

@@ -23,7 +23,7 @@ export default function SurveyTextsScreen({ route }) {
         empty={<EmptyState icon={MessageSquare} title={t("surveys.noAnswersTitle")} />}
         renderItem={(answer) => (
           <Panel className="mx-4 mt-3">
-            <TextAnswer answer={answer} />
+            <TextAnswer key={answer.id} answer={answer} />
           </Panel>
         )}
       />

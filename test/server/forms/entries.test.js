@@ -71,6 +71,19 @@ describe("handling", () => {
     assert.deepEqual(await listNotifications(sender), [["formEntryHandled", entry.id]]);
   });
 
+  test("the answers and the reply each have their own language", async () => {
+    const { owner, sender, form } = await createSubmission();
+    const { id } = await createEntry(sender, form, {
+      summary: "Brama numer trzy nie zamyka się do końca od wczoraj.",
+    });
+    const changes = {
+      state: "handled",
+      reply: "Das Tor wurde heute Morgen von der Werkstatt repariert.",
+    };
+    const { body } = await owner.patch(`/forms/${form.id}/entries/${id}`, changes);
+    assert.deepEqual([body.language, body.replyLanguage], ["pl", "de"]);
+  });
+
   test("reopening an entry withdraws the reply", async () => {
     const { patchEntry } = await createSubmission();
     await patchEntry({ state: "handled", reply: "Approved" });

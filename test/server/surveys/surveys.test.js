@@ -195,6 +195,12 @@ describe("results", () => {
     assert.equal(await getPerson(colleague), null);
   });
 
+  test("a text carries its own language", async () => {
+    const survey = await createOwnSurvey();
+    await answerSurvey(employee, survey, { comment: "Nach 22 Uhr ist der Automat meistens leer." });
+    assert.equal((await getResults(editor, survey)).questions[3].texts[0].language, "de");
+  });
+
   test("texts page without gaps or repeats", async () => {
     const survey = await createOwnSurvey();
     await answerSurvey(employee, survey, { comment: "A" });

@@ -1,0 +1,7 @@
+import { getLocale } from "../helpers/format";
+import { downloadFromApi } from "./media/download";
+
+/** Downloads the export at `path` as `title`.csv, in the format of the device's spreadsheet. */
+export function downloadExport(path, title) {
+  return downloadFromApi({ url: `${path}?language=${getLocale()}`, fileName: `${title}.csv` });
+}
