@@ -16,11 +16,16 @@ export default function PhotoInput({ photos, value, onChange, error }) {
     onChange([...value, ...files.map(({ id }) => id)]);
   }
 
+  function removePhoto(file) {
+    photos.removeFiles([file]);
+    onChange(value.filter((id) => id !== file.id));
+  }
+
   return (
     <Field error={error}>
       <LocalFileList
         files={photos.files.filter(({ id }) => value.includes(id))}
-        onRemove={(file) => onChange(value.filter((id) => id !== file.id))}
+        onRemove={removePhoto}
       />
       {value.length < MAX_PHOTOS && (
         <AttachButton

@@ -50,7 +50,7 @@ function QuestionHint({ question }) {
 
 /**
  * One panel for each of `questions`, bound to `answers.<id>` of `form`. `getText` translates a
- * question or an option, and `photos`, a `{ files, addFiles }`, holds the files of photo questions.
+ * question or an option, and `photos` is the `{ files, addFiles, removeFiles }` of photo questions.
  */
 export default function QuestionList({ form, questions, getText = (text) => text, photos }) {
   return questions.map((question) => (

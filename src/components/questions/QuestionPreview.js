@@ -16,6 +16,10 @@ export default function QuestionPreview({ questions }) {
       (option, optionIndex) => option || t("questions.option", { number: optionIndex + 1 }),
     ),
   }));
-  const photos = { files, addFiles: (newFiles) => setFiles([...files, ...newFiles]) };
+  const photos = {
+    files,
+    addFiles: (newFiles) => setFiles([...files, ...newFiles]),
+    removeFiles: (removedFiles) => setFiles(files.filter((file) => !removedFiles.includes(file))),
+  };
   return <QuestionList form={form} questions={labelledQuestions} photos={photos} />;
 }

@@ -5,8 +5,8 @@ import { createId } from "../../helpers/ids";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import useAnswerForm from "../questions/useAnswerForm";
+import useDraftFiles from "../useDraftFiles";
 import { createEntryWrite } from "./formWrites";
-import useDraftFiles from "./useDraftFiles";
 
 /** Fills in `definition`, a form as the API returns it. `refusedWrite` is an entry being corrected. */
 export default function useEntryForm(definition, { refusedWrite, onEdit }) {
@@ -36,9 +36,9 @@ export default function useEntryForm(definition, { refusedWrite, onEdit }) {
       await submitWrite(write, { replacesId: refusedWrite?.id }),
       t("forms.entrySent"),
     );
-    await Promise.all([clearDraft(), draftFiles.clearFiles()]);
+    await Promise.all([clearDraft(), draftFiles.removeFiles(draftFiles.files)]);
     navigation.popTo("Forms", { view: "sent" });
   });
 
-  return { form, photos: { files, addFiles: draftFiles.addFiles }, sendEntry };
+  return { form, photos: { ...draftFiles, files }, sendEntry };
 }
