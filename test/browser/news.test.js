@@ -90,6 +90,18 @@ test("a refused comment can be corrected and sent again", async () => {
   assert.equal((await waitUntil(async () => (await listComments())[0])).text, "Thanks");
 });
 
+test("a link to a comment loads its page and scrolls to it", async () => {
+  const { editor, reader, createPost } = await createNewsFixture(server);
+  const post = await createPost({ bodyHtml: "<p>Line</p>".repeat(40) });
+  const createComment = (text) => editor.create(`/news/${post.id}/comments`, { text });
+  const comment = await createComment("First");
+  await Promise.all(Array.from({ length: 20 }, () => createComment("Later")));
+  const page = await openPage({ user: reader, path: `news/${post.id}?sourceId=${comment.id}` });
+  await waitUntil(
+    async () => (await findText(page, "First").boundingBox()).y < page.viewportSize().height,
+  );
+});
+
 test("confirming a must-read post moves the editor's open reach chart", async () => {
   const { page, post, editor } = await openPost({ mustRead: true });
   const editorPage = await openPage({ user: editor, path: `news/${post.id}/reach` });

@@ -13,7 +13,7 @@ export default function PostThread({ post }) {
   const navigation = useNavigation();
   const { sourceId, section, writeId } = useRoute().params;
   const inputRef = useRef(null);
-  const { scrollProps, targetRef, scrollToEndOnResize } = useScrollTarget();
+  const { scrollProps, contentRef, targetRef, scrollToEndOnResize } = useScrollTarget();
   const [commentEdit, setCommentEdit] = useState(null);
   const refusedWrite = useQueuedWrite(writeId);
   useOpenReport(post);
@@ -34,7 +34,11 @@ export default function PostThread({ post }) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} {...scrollProps}>
-        <View className="w-full max-w-reading self-center md:p-4">
+        <View
+          ref={contentRef}
+          collapsable={false}
+          className="w-full max-w-reading self-center md:p-4"
+        >
           <PostArticle post={post} onComment={() => inputRef.current.focus()} />
           {(isPublished || post.commentCount > 0) && (
             <CommentList

@@ -6,7 +6,8 @@ const TOP_MARGIN = 16;
 
 /**
  * Scrolls the ScrollView that gets `scrollProps` to the view that gets `targetRef`, once that has
- * mounted. `scrollToEndOnResize` makes the next change of the content scroll to its end instead.
+ * mounted. `contentRef` is for the ScrollView's only child. `scrollToEndOnResize` makes the next
+ * change of the content scroll to its end instead.
  */
 export default function useScrollTarget() {
   const scrollRef = useRef(null);
@@ -30,10 +31,10 @@ export default function useScrollTarget() {
   }
 
   return {
+    contentRef,
     targetRef,
     scrollProps: {
       ref: scrollRef,
-      innerViewRef: contentRef,
       onContentSizeChange: handleContentSizeChange,
     },
     scrollToEndOnResize() {
