@@ -15,10 +15,8 @@ const RichTextEditor = lazy(() => import("../richTextEditor/RichTextEditor"));
 
 // On phones the text scrolls inside a web view of fixed height, so that the toolbar stays in view.
 const WEB_VIEW_OPTIONS = {
-  useExpoDOMWebView: false,
   containerStyle: { flex: 0, height: 340 },
   nestedScrollEnabled: true,
-  keyboardDisplayRequiresUserAction: false,
   contentInsetAdjustmentBehavior: "never",
 };
 
