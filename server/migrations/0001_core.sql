@@ -159,6 +159,7 @@ BEGIN
     WHEN 'form' THEN PERFORM FROM visible_forms(viewer_id) WHERE id = entity_id;
     WHEN 'formEntry' THEN PERFORM FROM visible_form_entries(viewer_id) WHERE id = entity_id;
     WHEN 'card' THEN PERFORM FROM visible_cards(viewer_id) WHERE id = entity_id;
+    WHEN 'report' THEN PERFORM FROM visible_reports(viewer_id) WHERE id = entity_id;
   END CASE;
   RETURN FOUND;
 END $$;

@@ -11,4 +11,5 @@ export const ENTITY_SCREENS = {
   form: "Form",
   formEntry: "FormEntry",
   card: "Card",
+  report: "AdminReports",
 };

@@ -4,6 +4,8 @@
 
 body {
   background: rgb(var(--color-background));
+  /* Manrope's narrow space almost vanishes where glyph positions are rounded to whole pixels. */
+  text-rendering: geometricPrecision;
 }
 
 body :focus-visible {
