@@ -4,10 +4,28 @@ import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { generateSW } from "workbox-build";
+import { THUMBNAIL_CACHE_NAME } from "../src/constants/caches.js";
 import { runExpo } from "./expo.js";
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL("../dist", import.meta.url));
 const COMPRESSIBLE_FILE = /\.(m?js|css|html|ttf|wasm)$/;
+
+// The network goes first, so that every use with a connection passes the server's access check.
+const THUMBNAIL_CACHING = {
+  urlPattern: ({ url }) => url.pathname.startsWith("/media/") && url.searchParams.has("size"),
+  handler: "NetworkFirst",
+  options: {
+    cacheName: THUMBNAIL_CACHE_NAME,
+    networkTimeoutSeconds: 3,
+    expiration: { maxEntries: 300, purgeOnQuotaError: true },
+    plugins: [
+      {
+        cacheWillUpdate: ({ response }) =>
+          response.ok && response.headers.get("Cache-Control") !== "no-store" ? response : null,
+      },
+    ],
+  },
+};
 
 const compressBrotli = promisify(zlib.brotliCompress);
 
@@ -19,6 +37,7 @@ function writeServiceWorker() {
     // Hashed files come from the HTTP cache, so the first visit downloads nothing twice.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: "index.html",
+    runtimeCaching: [THUMBNAIL_CACHING],
     swDest: path.join(OUTPUT_DIRECTORY, "service-worker.js"),
     inlineWorkboxRuntime: true,
     skipWaiting: true,

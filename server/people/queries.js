@@ -35,25 +35,25 @@ export async function updateProfile(transaction, userId, changes) {
 
 // Group names tell apart two colleagues of the same name.
 const PERSON_COLUMNS = `
-  id, display_name, photo_id, search_name,
+  id, display_name, photo_id,
   ARRAY(SELECT name FROM groups JOIN group_members ON group_id = groups.id
         WHERE user_id = users.id AND NOT is_everyone ORDER BY name) AS group_names`;
 
-// 0 for a name with a word that starts with the search, so "ma" offers Maria before Fatima.
-const MATCH_RANK = `
-  (NOT ' ' || replace(search_name, '-', ' ') LIKE ALL ((SELECT word_prefix_patterns($1))::text[]))::int`;
+// Names with a word that starts with the search sort first, so "ma" offers Maria before Fatima.
+const RANKED_NAME = `
+  CASE WHEN ' ' || replace(search_name, '-', ' ')
+            LIKE ALL ((SELECT word_prefix_patterns($1))::text[])
+       THEN '0' ELSE '1' END || search_name`;
 
 /** Lists active users whose name matches `search`, and who can see `entity`. */
 export function listPeople(database, { search, entity, page }) {
-  // Without a search all ranks are equal, and the name index gives the order.
-  const condition = search
-    ? `name_matches(search_name, $1)
-       AND ($4::int IS NULL OR (${MATCH_RANK}, search_name, id) > ($4, $5, $6))`
-    : "$1 = '' AND ($4::int IS NULL OR (search_name, id) > ($5, $6))";
+  const sortKey = search ? RANKED_NAME : "search_name";
   return database.queryRows(
-    `SELECT ${PERSON_COLUMNS}, ${search ? MATCH_RANK : 0} AS match_rank FROM users
-     WHERE deactivated_at IS NULL AND ${condition} AND ($2::text IS NULL OR can_see(id, $2, $3))
-     ORDER BY match_rank, search_name, id LIMIT $7`,
+    `SELECT ${PERSON_COLUMNS}, ${sortKey} AS sort_key FROM users
+     WHERE deactivated_at IS NULL AND ($1 = '' OR name_matches(search_name, $1))
+       AND ($2::text IS NULL OR can_see(id, $2, $3))
+       AND ($4::text IS NULL OR (${sortKey}, id) > ($4, $5))
+     ORDER BY sort_key, id LIMIT $6`,
     [search, entity?.type, entity?.id, ...page.after, page.fetchCount],
   );
 }

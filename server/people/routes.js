@@ -7,7 +7,7 @@ import { buildPage, parsePage } from "../lib/paging.js";
 import { setHeldImage } from "../media/holders.js";
 import { findCurrentUser, findPerson, listPeople, updateProfile } from "./queries.js";
 
-const PEOPLE_SORT_KEY = [z.int(), z.string(), idSchema];
+const PEOPLE_SORT_KEY = [z.string(), idSchema];
 
 const peopleQuerySchema = z.object({
   q: searchSchema,
@@ -53,9 +53,7 @@ export function registerPeople(app, { database, realtime }) {
     const entity = getMentionEntity(query);
     if (entity) await requireVisible(database, request.user.id, entity);
     const people = await listPeople(database, { search: query.q, entity, page });
-    response.json(
-      buildPage(people, page, (person) => [person.matchRank, person.searchName, person.id]),
-    );
+    response.json(buildPage(people, page, (person) => [person.sortKey, person.id]));
   });
 
   app.get("/people/:id", async (request, response) => {

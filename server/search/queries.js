@@ -6,12 +6,12 @@ import { searchEntityWords, searchMessageWords } from "./wordQueries.js";
 
 export async function searchPeople(database, { text, page }) {
   const people = await listPeople(database, { search: text, page });
-  return people.map(({ id, displayName, photoId, groupNames, searchName }) => ({
+  return people.map(({ id, displayName, photoId, groupNames, sortKey }) => ({
     id,
     title: displayName,
     text: groupNames.join(" · "),
     person: { id, displayName, photoId },
-    sortKey: searchName,
+    sortKey,
   }));
 }
 

@@ -4,8 +4,11 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, test } from "node:test";
 import { serveWebBuild } from "../../server/lib/webApp.js";
+import { THUMBNAIL_CACHE_NAME } from "../../src/constants/caches.js";
+import { uploadImage } from "../server/media/fixtures.js";
 import { clickButton, expectText, waitForServiceWorker } from "../support/browser.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 // A copy without the Brotli files, so that a test can edit it into a new release.
 const webDirectory = await mkdtemp(path.join(tmpdir(), "everyhand-web-"));
@@ -21,9 +24,9 @@ async function replaceInFile(fileName, pattern, replacement) {
   await writeFile(filePath, (await readFile(filePath, "utf8")).replace(pattern, replacement));
 }
 
-async function openInstalledPage() {
+async function openInstalledPage(user) {
   const page = await openPage({
-    user: await server.createUser(),
+    user,
     path: "outbox",
     serviceWorkers: "allow",
   });
@@ -34,11 +37,40 @@ async function openInstalledPage() {
 }
 
 test("the app opens with no network", async () => {
-  const page = await openInstalledPage();
+  const page = await openInstalledPage(await server.createUser());
   await page.context().setOffline(true);
   await page.goto(`${server.url}/app/more`);
   await expectText(page, "Change password");
   await expectText(page, /^No connection/);
+});
+
+const countThumbnails = (page) =>
+  page.evaluate(
+    async (name) => (await (await caches.open(name)).keys()).length,
+    THUMBNAIL_CACHE_NAME,
+  );
+
+async function openPageWithCachedPhoto() {
+  const user = await server.createUser();
+  await user.patch("/me", { photoId: (await uploadImage(user)).id });
+  const page = await openInstalledPage(user);
+  await page.goto(`${server.url}/app/more`);
+  await waitUntil(async () => (await countThumbnails(page)) === 1);
+  return page;
+}
+
+test("a picture that was seen shows with no network", async () => {
+  const page = await openPageWithCachedPhoto();
+  await page.context().setOffline(true);
+  await page.reload();
+  await page.waitForFunction(() => document.querySelector("img[src^='/media/']")?.naturalWidth > 0);
+});
+
+test("signing out deletes the cached pictures", async () => {
+  const page = await openPageWithCachedPhoto();
+  await clickButton(page, "Sign out");
+  await expectText(page, "Keep me signed in");
+  assert.equal(await countThumbnails(page), 0);
 });
 
 test("Chromium accepts the web app manifest", async () => {
@@ -49,7 +81,7 @@ test("Chromium accepts the web app manifest", async () => {
 });
 
 test("an open page loads a new release at its next change of screen", async () => {
-  const page = await openInstalledPage();
+  const page = await openInstalledPage(await server.createUser());
   await replaceInFile("index.html", "<body>", '<body data-release="next">');
   await replaceInFile("service-worker.js", /("index.html",revision:")/, "$1next");
   await Promise.all([

@@ -1,7 +1,6 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import useLocalImageUri from "../../hooks/media/useLocalImageUri";
-import { FILL_STYLE } from "./styles";
+import FillImage from "./FillImage";
 
 /** A chosen or queued image, or a video's poster, that fills its parent. */
 export default function LocalImage({ file, alt = "", contentFit = "cover" }) {
@@ -9,12 +8,11 @@ export default function LocalImage({ file, alt = "", contentFit = "cover" }) {
   const [failedUri, setFailedUri] = useState(null);
   if (!uri || uri === failedUri) return null;
   return (
-    <Image
+    <FillImage
       source={{ uri }}
       cachePolicy="none"
       contentFit={contentFit}
-      accessibilityLabel={alt}
-      style={FILL_STYLE}
+      alt={alt}
       onError={() => setFailedUri(uri)}
     />
   );

@@ -1,3 +1,4 @@
+import { THUMBNAIL_CACHE_NAME } from "../../constants/caches";
 import { getMediaPath } from "./mediaPath";
 
 /** The browser authenticates with the session cookie. */
@@ -5,5 +6,7 @@ export function getMediaSource(mediaId, size) {
   return { uri: getMediaPath(mediaId, size) };
 }
 
-/** A page cannot clear the HTTP cache; the server's response headers govern it. */
-export async function clearMediaCache() {}
+/** Clears the service worker's copies. The HTTP cache revalidates each use, so it needs no clearing. */
+export async function clearMediaCache() {
+  await caches.delete(THUMBNAIL_CACHE_NAME);
+}

@@ -1,0 +1,1 @@
+export const createId = () => crypto.randomUUID();
