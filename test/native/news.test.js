@@ -1,4 +1,3 @@
-import "./support/mocks/webView";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { WebView } from "react-native-webview";
@@ -92,7 +91,9 @@ test("a comment can be deleted by its author", async () => {
 test("a must-read post can be confirmed", async () => {
   await openPost({ mustRead: true });
   await pressButton("I have read this");
-  expect(await screen.findByText("You confirmed that you have read this.")).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByText("You confirmed that you have read this.")).toBeOnTheScreen(),
+  );
 });
 
 test("the editor publishes a post with a picked file", async () => {
