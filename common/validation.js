@@ -15,7 +15,7 @@ const FIELD_MESSAGES = {
   invalid: () => "This value is not valid",
   too_long: ({ limit }) => `Use at most ${limit} characters`,
   too_short: ({ limit }) => `Use at least ${limit} characters`,
-  too_many: ({ limit }) => `Choose at most ${limit}`,
+  too_many_items: ({ limit }) => `Choose at most ${limit}`,
 };
 
 export const idSchema = z.guid().check(z.toLowerCase());
@@ -72,7 +72,7 @@ function classifyIssue(issue) {
     return { code: "too_long", limit: issue.maximum };
   }
   if (issue.code === "too_big" && issue.origin === "array") {
-    return { code: "too_many", limit: issue.maximum };
+    return { code: "too_many_items", limit: issue.maximum };
   }
   const isMissing = issue.input === undefined || issue.input === null || issue.input === "";
   return { code: isMissing ? "required" : "invalid" };

@@ -35,7 +35,7 @@ export async function addMembers(transaction, rooms, { chatId, userIds, adminId 
   }
   await insertMembers(transaction, { chatId, userIds, adminId });
   if ((await updateMemberCount(transaction, chatId)) > MAX_CHAT_MEMBERS) {
-    throw createFieldError("memberIds", { code: "too_many", limit: MAX_CHAT_MEMBERS });
+    throw createFieldError("memberIds", { code: "too_many_items", limit: MAX_CHAT_MEMBERS });
   }
   transaction.afterCommit(() => rooms.addUsers(chatId, userIds));
 }

@@ -74,7 +74,7 @@ function resolveMentions(storedPost, input, bodyHtml) {
     storedPost.mentionedUserIds.filter((id) => !storedBodyIds.includes(id));
   const userIds = [...new Set([...extractMentionIds(bodyHtml), ...listedIds])];
   if (userIds.length > MAX_MENTIONS) {
-    throw createFieldError("mentionedUserIds", { code: "too_many", limit: MAX_MENTIONS });
+    throw createFieldError("mentionedUserIds", { code: "too_many_items", limit: MAX_MENTIONS });
   }
   return userIds;
 }

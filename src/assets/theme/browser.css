@@ -18,6 +18,7 @@ body .bg-brand:focus-visible {
 }
 
 /* Tailwind's reset overrides placeholderTextColor with a grey of too little contrast. */
-body :is(input, textarea)::placeholder {
+body :is(input, textarea)::placeholder,
+body :is(input, textarea):placeholder-shown {
   color: rgb(var(--color-muted));
 }

@@ -21,7 +21,7 @@ export default function useChatDraft(chatId) {
   function addFiles(newFiles) {
     if (files.length + newFiles.length > MAX_MESSAGE_ATTACHMENTS) {
       showErrorToast(
-        createFieldError("files", { code: "too_many", limit: MAX_MESSAGE_ATTACHMENTS }),
+        createFieldError("files", { code: "too_many_items", limit: MAX_MESSAGE_ATTACHMENTS }),
       );
     }
     setFiles((currentFiles) => [...currentFiles, ...newFiles].slice(0, MAX_MESSAGE_ATTACHMENTS));
