@@ -2,6 +2,7 @@ import Building from "lucide-react-native/icons/building";
 import ChartPie from "lucide-react-native/icons/chart-pie";
 import DoorOpen from "lucide-react-native/icons/door-open";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import Flag from "lucide-react-native/icons/flag";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import ScrollText from "lucide-react-native/icons/scroll-text";
@@ -39,5 +40,6 @@ export const ADMIN_SECTIONS = [
     labelKey: "admin.company",
     hintKey: "admin.companyHint",
   },
+  { screen: "AdminReports", icon: Flag, labelKey: "reports.title", hintKey: "reports.hint" },
   { screen: "AdminAudit", icon: ScrollText, labelKey: "admin.audit", hintKey: "admin.auditHint" },
 ];

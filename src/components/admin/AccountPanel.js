@@ -10,6 +10,7 @@ import AppText from "../AppText";
 import Avatar from "../Avatar";
 import Button from "../Button";
 import Notice from "../Notice";
+import EraseButton from "../trust/EraseButton";
 import CredentialsPanel from "./CredentialsPanel";
 import UserStatusPill from "./UserStatusPill";
 
@@ -81,6 +82,7 @@ export default function AccountPanel({ user }) {
             onPress={confirmDeactivation}
           />
         )}
+        {isDeactivated && <EraseButton user={user} />}
       </View>
       {passwordReset.credentials && (
         <CredentialsPanel user={{ ...user, ...passwordReset.credentials }} />

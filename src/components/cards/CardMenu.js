@@ -3,6 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { deleteCard, hideCard } from "../../hooks/cards/cardWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useReportAction from "../../hooks/trust/useReportAction";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast, showWriteToast } from "../../libs/toast";
 import MenuButton from "../MenuButton";
@@ -10,6 +11,7 @@ import MenuButton from "../MenuButton";
 export default function CardMenu({ card }) {
   const { t } = useTranslation();
   const { id: userId } = useCurrentUser();
+  const reportAction = useReportAction({ type: "card", id: card.id });
 
   async function confirmWrite(question, submit, sentMessage) {
     if (!(await confirmAction(question))) return;
@@ -44,6 +46,7 @@ export default function CardMenu({ card }) {
       isDestructive: true,
       onPress: () => confirmWrite(deleteQuestion, deleteCard, t("common.deleted")),
     },
+    card.sender.id !== userId && reportAction,
   ];
   return <MenuButton tone="muted" actions={actions} />;
 }

@@ -13,6 +13,7 @@ import { formatPersonName } from "../../helpers/format";
 import { toggleReaction, withdrawMessage } from "../../hooks/chats/messageWrites";
 import useMessageTranslation from "../../hooks/chats/useMessageTranslation";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useReportAction from "../../hooks/trust/useReportAction";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast, showToast } from "../../libs/toast";
 import ActionSheet from "../ActionSheet";
@@ -47,6 +48,7 @@ export default function MessageActionSheet({ message, onReply, onEdit, onShowRea
   const { t } = useTranslation();
   const isOwn = useCurrentUser().id === message.sender.id;
   const translation = useMessageTranslation(message);
+  const reportAction = useReportAction({ type: "message", id: message.id });
 
   function selectReaction(emoji) {
     onClose();
@@ -88,6 +90,7 @@ export default function MessageActionSheet({ message, onReply, onEdit, onShowRea
       isDestructive: true,
       onPress: confirmWithdrawal,
     },
+    !isOwn && reportAction,
   ];
   return (
     <ActionSheet title={formatPersonName(message.sender)} actions={actions} onClose={onClose}>

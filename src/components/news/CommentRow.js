@@ -7,6 +7,7 @@ import { formatPersonName, formatTimestamp } from "../../helpers/format";
 import { deleteComment } from "../../hooks/news/useComments";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import useReportAction from "../../hooks/trust/useReportAction";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast } from "../../libs/toast";
 import AppText from "../AppText";
@@ -19,6 +20,7 @@ import UserText from "../UserText";
 function CommentMenu({ post, comment, onEdit }) {
   const { t } = useTranslation();
   const isOwn = comment.author.id === useCurrentUser().id;
+  const reportAction = useReportAction({ type: "comment", id: comment.id });
 
   async function confirmDelete() {
     const isConfirmed = await confirmAction({
@@ -40,7 +42,11 @@ function CommentMenu({ post, comment, onEdit }) {
     <MenuButton
       tone="muted"
       label={t("news.commentActions")}
-      actions={[isOwn && onEdit && editAction, (isOwn || post.canEdit) && deleteAction]}
+      actions={[
+        isOwn && onEdit && editAction,
+        !isOwn && reportAction,
+        (isOwn || post.canEdit) && deleteAction,
+      ]}
     />
   );
 }

@@ -17,6 +17,7 @@ const SCREENS = [
   ["AdminResources", "admin/resources", "Admin"],
   ["AdminResource", "admin/resource/:id?", "AdminResources"],
   ["AdminCompany", "admin/company", "Admin"],
+  ["AdminReports", "admin/reports", "Admin"],
   ["AdminAudit", "admin/audit", "Admin"],
 ];
 

@@ -8,6 +8,7 @@ export { default as AdminGroupsScreen } from "./AdminGroupsScreen";
 export { default as AdminImportScreen } from "./AdminImportScreen";
 export { default as AdminLettersScreen } from "./AdminLettersScreen";
 export { default as AdminNewUserScreen } from "./AdminNewUserScreen";
+export { default as AdminReportsScreen } from "./AdminReportsScreen";
 export { default as AdminResourceScreen } from "./AdminResourceScreen";
 export { default as AdminResourcesScreen } from "./AdminResourcesScreen";
 export { default as AdminUserScreen } from "./AdminUserScreen";

@@ -6,6 +6,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import Send from "lucide-react-native/icons/send";
 import Settings from "lucide-react-native/icons/settings";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import MenuRow from "../../components/MenuRow";
@@ -90,6 +91,12 @@ export default function MoreScreen({ navigation }) {
             icon={KeyRound}
             label={t("auth.changePassword")}
             onPress={createOpener("ChangePassword")}
+          />
+          <MenuRow
+            icon={ShieldCheck}
+            label={t("privacy.title")}
+            hint={t("privacy.hint")}
+            onPress={createOpener("Privacy")}
           />
           <MenuRow isDestructive icon={LogOut} label={t("auth.signOut")} onPress={confirmSignOut} />
         </MenuSection>

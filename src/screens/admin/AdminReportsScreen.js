@@ -1,0 +1,25 @@
+import Flag from "lucide-react-native/icons/flag";
+import { useTranslation } from "react-i18next";
+import ConsoleScreen from "../../components/admin/ConsoleScreen";
+import EmptyState from "../../components/EmptyState";
+import PagedList from "../../components/PagedList";
+import ReportPanel from "../../components/trust/ReportPanel";
+import { useReports } from "../../hooks/trust/useReports";
+
+const renderReport = (report) => <ReportPanel key={report.id} report={report} />;
+
+export default function AdminReportsScreen() {
+  const { t } = useTranslation();
+  const query = useReports();
+  return (
+    <ConsoleScreen title={t("reports.title")}>
+      <PagedList
+        query={query}
+        renderItem={renderReport}
+        empty={
+          <EmptyState icon={Flag} title={t("reports.emptyTitle")} hint={t("reports.emptyHint")} />
+        }
+      />
+    </ConsoleScreen>
+  );
+}

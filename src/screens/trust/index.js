@@ -1,0 +1,2 @@
+export { default as PrivacyScreen } from "./PrivacyScreen";
+export { default as ReportScreen } from "./ReportScreen";
