@@ -95,11 +95,11 @@ export function advanceReadMarker(database, { chatId, userId, seq }) {
 /** The `unread` payloads of `chatIds`, each with the `userIds` of the members who share it. */
 export function listUnreadCounts(database, chatIds) {
   return database.queryRows(
-    `SELECT chat_id, last_seq - read_count AS count, last_seq, read_seq,
-            json_agg(user_id) AS user_ids
-     FROM chats JOIN chat_members ON chat_id = chats.id
-     WHERE chats.id = ANY($1) AND read_count < last_seq
-     GROUP BY chat_id, last_seq, read_count, read_seq`,
+    `SELECT id AS chat_id, last_seq - read_count AS count, last_seq, read_seq, user_ids
+     FROM chats, LATERAL (
+       SELECT read_count, read_seq, json_agg(user_id) AS user_ids FROM chat_members
+       WHERE chat_id = chats.id AND read_count < last_seq GROUP BY read_count, read_seq) members
+     WHERE id = ANY($1)`,
     [chatIds],
   );
 }

@@ -21,9 +21,11 @@ const SELECT_CHAT_MESSAGES = `
   FROM messages message
   WHERE message.chat_id = $2 AND EXISTS (SELECT FROM visible_chats($1) WHERE id = $2)`;
 
+// seq has no gaps, so a page has two bounds and stays cheap under any plan. $4 is the row limit.
 const RANGE_CLAUSES = {
-  beforeSeq: "seq < $3 ORDER BY seq DESC",
-  sinceSeq: "seq > $3 ORDER BY seq",
+  beforeSeq: `seq < $3 AND seq >= least($3, (SELECT last_seq + 1 FROM chats WHERE id = $2)) - $4
+              ORDER BY seq DESC`,
+  sinceSeq: "seq > $3 AND seq <= $3 + $4 ORDER BY seq",
   sinceRev: "rev > $3 ORDER BY rev",
   attachmentsBeforeSeq: "attachment_ids <> '{}' AND seq < $3 ORDER BY seq DESC",
 };
@@ -68,8 +70,7 @@ export function insertMessages(database, sends) {
          "attachmentIds" uuid[], "mentionedUserIds" uuid[], "replyToId" uuid)) WITH ORDINALITY send
        JOIN chats ON chats.id = "chatId"
        JOIN chat_members ON chat_id = "chatId" AND user_id = "senderId"
-       -- Unlike NOT EXISTS, a scalar subquery is never planned as a hash of all messages.
-       WHERE (SELECT id FROM messages WHERE id = "clientId") IS NULL
+       WHERE find_message_chat_id("clientId") IS NULL
        ORDER BY chats.id FOR NO KEY UPDATE OF chats, chat_members),
      numbered AS (
        SELECT *, row_number() OVER (PARTITION BY "chatId" ORDER BY ordinality) AS send_number,
