@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,6 +28,7 @@ function ComposerBanner({ onCancel, children }) {
 /** `ref` has `startReply`, `startEdit` and `addFiles`. `writeId` is a refused write to correct. */
 export default function ChatComposer({ ref, chatId, writeId, onSend }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isWide } = useLayout();
   const inputRef = useRef(null);
   const [focusRequestCount, setFocusRequestCount] = useState(0);
@@ -35,11 +37,13 @@ export default function ChatComposer({ ref, chatId, writeId, onSend }) {
   const refusedWrite = useQueuedWrite(writeId);
   const { value, files, isEditing } = draft;
 
-  const loadRefusedWrite = useEffectEvent(
-    () => refusedWrite && draft.startCorrection(refusedWrite),
-  );
+  const loadRefusedWrite = useEffectEvent(() => {
+    if (refusedWrite) draft.startCorrection(refusedWrite);
+    // A reload must not replace the corrected text with the refused one.
+    navigation.setParams({ writeId: undefined });
+  });
   useEffect(() => {
-    loadRefusedWrite();
+    if (writeId) loadRefusedWrite();
   }, [writeId]);
   // An effect runs after the action sheet has closed, which returns the focus to its opener.
   useEffect(() => {

@@ -5,6 +5,7 @@ import { formatChatTitle } from "../../helpers/chats/chatText";
 import { formatPersonName } from "../../helpers/format";
 import { useChat } from "../../hooks/chats/useChat";
 import { useTypingPerson } from "../../hooks/chats/useTyping";
+import usePerson from "../../hooks/people/usePerson";
 import AppText from "../AppText";
 import Touchable from "../Touchable";
 import ChatAvatar from "./ChatAvatar";
@@ -15,10 +16,14 @@ export default function ChatHeading({ chatId }) {
   const navigation = useNavigation();
   const { chat } = useChat(chatId);
   const typingPerson = useTypingPerson(chatId);
+  const partner = usePerson(chat?.partner?.id).data;
   if (!chat) return null;
 
-  const idleText =
-    chat.kind === "group" ? t("people.count", { count: chat.memberCount }) : t("chats.details");
+  const partnerText =
+    partner?.isActive === false ? t("people.formerColleague") : partner?.groupNames?.join(" · ");
+  const idleText = chat.partner
+    ? partnerText || t("chats.details")
+    : t("people.count", { count: chat.memberCount });
   return (
     <Touchable
       accessibilityHint={t("chats.details")}

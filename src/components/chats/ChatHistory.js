@@ -33,7 +33,8 @@ export default function ChatHistory({ ref, chat, sourceId, handlers }) {
     () => buildMessageRows({ timeline, writes, user, readSeq }),
     [timeline, writes, user, readSeq],
   );
-  useReadMarker(chat, timeline.messages.at(-1)?.seq);
+  const [viewedSeq, setViewedSeq] = useState(0);
+  useReadMarker(chat, viewedSeq);
 
   function showNewest() {
     setTarget(null);
@@ -85,6 +86,7 @@ export default function ChatHistory({ ref, chat, sourceId, handlers }) {
       newerPaging={newerPaging}
       unreadCount={chat.unreadCount}
       onShowNewest={showNewest}
+      onViewedSeqChange={setViewedSeq}
     />
   );
 }

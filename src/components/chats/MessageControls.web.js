@@ -1,12 +1,35 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Reply from "lucide-react-native/icons/reply";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import useLayout from "../../hooks/useLayout";
 import IconButton from "../IconButton";
 
+const LONG_PRESS_MS = 400;
 const touchScreenQuery = window.matchMedia("(pointer: coarse)");
+
+function LongPressArea({ className, ...props }) {
+  const touchStartTime = useRef(0);
+
+  // The browser would send a click to the sheet that has opened under the finger.
+  function suppressClick(event) {
+    const isLongPress = event.timeStamp - touchStartTime.current >= LONG_PRESS_MS;
+    if (isLongPress && event.cancelable) event.preventDefault();
+  }
+
+  return (
+    <Pressable
+      tabIndex={-1}
+      className={joinClasses(className, "select-none")}
+      delayLongPress={LONG_PRESS_MS}
+      onTouchStart={(event) => (touchStartTime.current = event.timeStamp)}
+      onTouchEnd={suppressClick}
+      {...props}
+    />
+  );
+}
 
 /** The line that holds a bubble. Its actions show on hover or focus, and on a long touch. */
 export default function MessageControls({ isOwn, isEnabled, onOpenActions, onReply, children }) {
@@ -42,13 +65,9 @@ export default function MessageControls({ isOwn, isEnabled, onOpenActions, onRep
     );
   }
   return (
-    <Pressable
-      tabIndex={-1}
-      className={joinClasses(lineClasses, "select-none")}
-      onLongPress={onOpenActions}
-    >
+    <LongPressArea className={lineClasses} onLongPress={onOpenActions}>
       {children}
       {buttons}
-    </Pressable>
+    </LongPressArea>
   );
 }

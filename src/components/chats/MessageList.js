@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import ChevronsDown from "lucide-react-native/icons/chevrons-down";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useIsOnline from "../../hooks/useIsOnline";
 import AppText from "../AppText";
 import Button from "../Button";
+import CountBadge from "../CountBadge";
 import IconButton from "../IconButton";
 
 // In viewport heights.
@@ -49,10 +50,12 @@ export default function MessageList({
   newerPaging,
   unreadCount,
   onShowNewest,
+  onViewedSeqChange,
 }) {
   const { t } = useTranslation();
   const hasTarget = targetIndex >= 0;
   const [initialIndex] = useState(hasTarget ? targetIndex : undefined);
+  const [initialTarget] = useState(hasTarget ? target : null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
 
@@ -64,8 +67,18 @@ export default function MessageList({
     });
   });
   useEffect(() => {
-    if (isLoaded && hasTarget) scrollToTarget();
-  }, [isLoaded, hasTarget, target]);
+    if (isLoaded && hasTarget && target !== initialTarget) scrollToTarget();
+  }, [isLoaded, hasTarget, target, initialTarget]);
+  // FlashList reports changed indices only, and a catch-up can put other rows at the same ones.
+  useEffect(() => {
+    if (isLoaded) listRef.current.recomputeViewableItems();
+  }, [isLoaded, listRef, rows]);
+
+  const trackViewedRows = useCallback(
+    ({ viewableItems }) =>
+      onViewedSeqChange(Math.max(0, ...viewableItems.map(({ item }) => item?.message.seq ?? 0))),
+    [onViewedSeqChange],
+  );
 
   function trackScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
     const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
@@ -90,6 +103,7 @@ export default function MessageList({
         keyboardShouldPersistTaps="handled"
         onLoad={() => setIsLoaded(true)}
         onScroll={trackScroll}
+        onViewableItemsChanged={trackViewedRows}
         onStartReachedThreshold={0.5}
         onStartReached={olderPaging.loadPage}
         onEndReached={newerPaging.loadPage}
@@ -101,8 +115,11 @@ export default function MessageList({
           <IconButton
             icon={ChevronsDown}
             label={t("chats.newestMessages")}
-            badgeCount={unreadCount}
             onPress={onShowNewest}
+          />
+          <CountBadge
+            count={unreadCount}
+            className="pointer-events-none absolute -top-3 self-center"
           />
         </View>
       )}

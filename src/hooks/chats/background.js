@@ -72,9 +72,10 @@ async function catchUpOpenChats() {
 
 async function syncRecentChats() {
   await queryClient.prefetchInfiniteQuery(chatListQuery);
-  for (const chat of getListedChats().slice(0, SYNCED_CHAT_COUNT)) {
-    const cachedRev = queryClient.getQueryData(getTimelineKey(chat.id))?.rev ?? -1;
-    if (cachedRev < chat.rev) await queryClient.prefetchQuery(createTimelineQuery(chat.id));
+  for (const [index, chat] of getListedChats().entries()) {
+    const timeline = queryClient.getQueryData(getTimelineKey(chat.id));
+    const needsFetch = timeline ? timeline.rev < chat.rev : index < SYNCED_CHAT_COUNT;
+    if (needsFetch) await queryClient.prefetchQuery(createTimelineQuery(chat.id));
   }
 }
 

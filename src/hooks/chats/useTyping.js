@@ -1,9 +1,8 @@
-import { useQueries } from "@tanstack/react-query";
 import { useState } from "react";
 import { useDebouncedCallback, useThrottledCallback } from "use-debounce";
-import { fetchPerson } from "../../api/people";
 import { socket } from "../../libs/socket";
 import { useCurrentUser } from "../people/useCurrentUser";
+import usePerson from "../people/usePerson";
 import useSocketEvent from "../useSocketEvent";
 
 const TYPING_INTERVAL_MS = 3000;
@@ -31,10 +30,5 @@ export function useTypingPerson(chatId) {
     if (message.senderId === userId) setUserId(null);
   });
 
-  const personQuery = {
-    queryKey: ["people", "detail", userId],
-    queryFn: () => fetchPerson(userId),
-  };
-  const [query] = useQueries({ queries: userId ? [personQuery] : [] });
-  return query?.data;
+  return usePerson(userId).data;
 }

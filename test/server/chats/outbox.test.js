@@ -81,3 +81,21 @@ test("through any faults, each message is stored once and in order, and is count
     fc.asyncProperty(fc.array(commandArbitrary, { minLength: 30, maxLength: 80 }), runCommands),
     { seed: 20270108, numRuns: 12 },
   ));
+
+test("a refused write is kept as failed unless it is disposable", async (context) => {
+  const device = createSimulatedDevice(server.url, await server.createUser());
+  context.after(device.close);
+  await device.restartApp();
+  const createWrite = () =>
+    createMessageWrite({ id: randomUUID(), chatId: randomUUID(), text: "Hello" });
+  const keptWrite = createWrite();
+  await device.enqueueWrite({ ...createWrite(), isDisposable: true });
+  await device.enqueueWrite(keptWrite);
+  await waitUntil(async () =>
+    (await device.getStoredWrites()).every(({ state }) => state === "failed"),
+  );
+  assert.deepEqual(
+    (await device.getStoredWrites()).map(({ id }) => id),
+    [keptWrite.id],
+  );
+});
