@@ -91,11 +91,16 @@ test("Arabic text runs right to left in the composer, the bubble and the list", 
   assert.deepEqual(await getDirections(findText(page, text)), ["rtl", "rtl"]);
 });
 
-test("a draft survives a reload", async () => {
+test("a draft and its file survive a reload", async () => {
   const { sender, chat } = await createConversation(server);
   const page = await openChat(sender, chat);
   await findComposer(page).fill("Half a sentence");
+  await dropFiles(findComposer(page), [{ name: "plan.pdf", content: createPdf() }]);
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.includes("chatFiles")),
+  );
   await page.reload();
+  await expectText(page, "plan.pdf");
   assert.equal(await findComposer(page).inputValue(), "Half a sentence");
 });
 

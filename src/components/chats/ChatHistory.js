@@ -33,8 +33,9 @@ export default function ChatHistory({ ref, chat, sourceId, handlers }) {
     () => buildMessageRows({ timeline, writes, user, readSeq }),
     [timeline, writes, user, readSeq],
   );
-  const [viewedSeq, setViewedSeq] = useState(0);
-  useReadMarker(chat, viewedSeq);
+  // An index, because the list reports no change when a catch-up puts another row at the same one.
+  const [viewedIndex, setViewedIndex] = useState(-1);
+  useReadMarker(chat, timeline.messages[Math.min(viewedIndex, timeline.messages.length - 1)]?.seq);
 
   function showNewest() {
     setTarget(null);
@@ -86,7 +87,7 @@ export default function ChatHistory({ ref, chat, sourceId, handlers }) {
       newerPaging={newerPaging}
       unreadCount={chat.unreadCount}
       onShowNewest={showNewest}
-      onViewedSeqChange={setViewedSeq}
+      onViewedIndexChange={setViewedIndex}
     />
   );
 }

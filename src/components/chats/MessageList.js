@@ -50,7 +50,7 @@ export default function MessageList({
   newerPaging,
   unreadCount,
   onShowNewest,
-  onViewedSeqChange,
+  onViewedIndexChange,
 }) {
   const { t } = useTranslation();
   const hasTarget = targetIndex >= 0;
@@ -69,15 +69,10 @@ export default function MessageList({
   useEffect(() => {
     if (isLoaded && hasTarget && target !== initialTarget) scrollToTarget();
   }, [isLoaded, hasTarget, target, initialTarget]);
-  // FlashList reports changed indices only, and a catch-up can put other rows at the same ones.
-  useEffect(() => {
-    if (isLoaded) listRef.current.recomputeViewableItems();
-  }, [isLoaded, listRef, rows]);
 
   const trackViewedRows = useCallback(
-    ({ viewableItems }) =>
-      onViewedSeqChange(Math.max(0, ...viewableItems.map(({ item }) => item?.message.seq ?? 0))),
-    [onViewedSeqChange],
+    ({ viewableItems }) => onViewedIndexChange(viewableItems.at(-1)?.index ?? -1),
+    [onViewedIndexChange],
   );
 
   function trackScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {

@@ -5,6 +5,7 @@ import { createFieldError } from "../../../common/validation";
 import { discardWrite } from "../../libs/outbox";
 import { showErrorToast } from "../../libs/toast";
 import useDraft from "../useDraft";
+import useDraftFiles from "../useDraftFiles";
 import { editMessage, sendMessage } from "./messageWrites";
 
 const EMPTY_DRAFT = { text: "", mentions: [] };
@@ -16,7 +17,10 @@ const EMPTY_DRAFT = { text: "", mentions: [] };
 export default function useChatDraft(chatId) {
   const [draft, setDraft] = useDraft(`chat:${chatId}`, EMPTY_DRAFT);
   const [edit, setEdit] = useDraft(`chatEdit:${chatId}`, undefined);
-  const [files, setFiles] = useState([]);
+  const draftFiles = useDraftFiles(`chatFiles:${chatId}`);
+  // They leave the composer at once, but stay in the draft until the outbox has its own copies.
+  const [submittedFiles, setSubmittedFiles] = useState([]);
+  const files = draftFiles.files.filter((file) => !submittedFiles.includes(file));
 
   function addFiles(newFiles) {
     if (files.length + newFiles.length > MAX_MESSAGE_ATTACHMENTS) {
@@ -24,13 +28,12 @@ export default function useChatDraft(chatId) {
         createFieldError("files", { code: "too_many_items", limit: MAX_MESSAGE_ATTACHMENTS }),
       );
     }
-    setFiles((currentFiles) => [...currentFiles, ...newFiles].slice(0, MAX_MESSAGE_ATTACHMENTS));
+    draftFiles.addFiles(newFiles.slice(0, MAX_MESSAGE_ATTACHMENTS - files.length));
   }
 
   function removeFile(file) {
-    const isKept = ({ id }) => id !== file.id;
-    if (edit) setEdit({ ...edit, files: edit.files.filter(isKept) });
-    else setFiles(files.filter(isKept));
+    if (edit) setEdit({ ...edit, files: edit.files.filter(({ id }) => id !== file.id) });
+    else draftFiles.removeFiles([file]);
   }
 
   function startReply(message) {
@@ -56,8 +59,13 @@ export default function useChatDraft(chatId) {
   async function submitDraft(content) {
     // Cleared before the write is stored, so that a second tap cannot send it twice.
     setDraft(undefined);
-    setFiles([]);
-    await sendMessage({ ...content, chatId, files, replyTo: draft.replyTo });
+    setSubmittedFiles((current) => [...current, ...files]);
+    try {
+      await sendMessage({ ...content, chatId, files, replyTo: draft.replyTo });
+      if (files.length > 0) draftFiles.removeFiles(files);
+    } finally {
+      setSubmittedFiles((current) => current.filter((file) => !files.includes(file)));
+    }
   }
 
   /** Queues `content`, a `{ text, mentions }`, or restores the input if it cannot be stored. */
@@ -67,7 +75,6 @@ export default function useChatDraft(chatId) {
     } catch (error) {
       setEdit(edit);
       setDraft(draft);
-      setFiles(files);
       showErrorToast(error);
     }
   }

@@ -1,4 +1,4 @@
-import { onlineManager } from "@tanstack/react-query";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { ApiError } from "../../../common/errors";
 import { sendRequest } from "../../api/client";
 import { CLIENT_ERRORS } from "../../api/errors";
@@ -35,6 +35,8 @@ async function applySentWrite(write, { state, result }) {
     }
     const queryKeys = write.invalidates ?? [];
     await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    // React Query notifies its observers in a later task, and the write must stay listed until then.
+    await new Promise((resolve) => notifyManager.schedule(resolve));
   } finally {
     sentWritesById.delete(write.id);
     publishWrites();
