@@ -44,15 +44,17 @@ export function createLocalPushService() {
     );
   }
 
-  function showSyncedNotices({ action, query }) {
-    if (action?.type !== "success" || query.queryHash !== hashKey(INBOX_KEY)) return;
-    action.data.pages[0].items.filter(({ readAt }) => !readAt).forEach(showInboxNotice);
+  function showSyncedNotices() {
+    const notifications = queryClient.getQueryData(INBOX_KEY)?.pages[0].items ?? [];
+    notifications.filter(({ readAt }) => !readAt).forEach(showInboxNotice);
   }
 
   socket.on("mention", showInboxNotice);
   socket.on("notification", showInboxNotice);
   socket.on("message.new", showMessageNotice);
-  queryClient.getQueryCache().subscribe(showSyncedNotices);
+  queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.queryHash === hashKey(INBOX_KEY)) showSyncedNotices();
+  });
 
   return {
     register: async () => (await globalThis.Notification?.requestPermission()) === "granted",
@@ -62,6 +64,7 @@ export function createLocalPushService() {
     },
     setEnabled(isEnabled, settings) {
       activeSettings = isEnabled ? settings : null;
+      showSyncedNotices();
     },
   };
 }

@@ -22,3 +22,10 @@ body :is(input, textarea)::placeholder,
 body :is(input, textarea):placeholder-shown {
   color: rgb(var(--color-muted));
 }
+
+/* The stack hides covered screens with display: none, where a list measures each row as 0 high and
+   so loads and mounts all of them. visibility hides them without removing their layout. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import "./mocks/datePicker";
@@ -6,6 +7,14 @@ import "./mocks/webView";
 import "./mocks/media";
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// React Query's garbage-collection timers would keep Jest running for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Responses and socket events of the real server arrive outside act(), by design.
 const logError = console.error;
