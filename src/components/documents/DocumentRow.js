@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { getTitledFile } from "../../helpers/documents";
 import { formatDay } from "../../helpers/format";
@@ -7,7 +8,7 @@ import { useDocumentActions } from "../../hooks/documents/useMenuActions";
 import FileRow from "./FileRow";
 
 /** `folderName` is shown where the list mixes documents of several folders. */
-export default function DocumentRow({ document, folderName }) {
+function DocumentRow({ document, folderName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -26,3 +27,6 @@ export default function DocumentRow({ document, folderName }) {
     />
   );
 }
+
+// The list renders again for each page that it loads.
+export default memo(DocumentRow);

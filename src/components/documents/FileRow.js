@@ -16,11 +16,16 @@ import ItemRow from "./ItemRow";
 export default function FileRow({ file, actions, onOpen, ...rowProps }) {
   const { t } = useTranslation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const { startDownload, fraction, isDownloading } = useDownload(file);
+  const download = useDownload(file);
+  // A list recycles this row for other files while a download continues.
+  const [downloadFileId, setDownloadFileId] = useState(null);
+  const isDownloading = download.isDownloading && downloadFileId === file.id;
   const openPreview = onOpen ?? (() => setIsViewerOpen(true));
 
   function downloadFile() {
-    if (!isDownloading) startDownload();
+    if (isDownloading) return;
+    setDownloadFileId(file.id);
+    download.startDownload();
   }
 
   return (
@@ -32,7 +37,10 @@ export default function FileRow({ file, actions, onOpen, ...rowProps }) {
     >
       {isDownloading && (
         <View className="px-3 pb-3">
-          <ProgressBar label={t("media.downloadNamed", { name: file.name })} fraction={fraction} />
+          <ProgressBar
+            label={t("media.downloadNamed", { name: file.name })}
+            fraction={download.fraction}
+          />
         </View>
       )}
       {isViewerOpen && (

@@ -55,15 +55,9 @@ export default function LibraryList({ tree, filters }) {
       case "upload":
         return <UploadRow write={write} />;
       case "folder":
-        return <FolderRow key={id} folder={folder} parentName={getLocationName(folder.parentId)} />;
+        return <FolderRow folder={folder} parentName={getLocationName(folder.parentId)} />;
       case "document":
-        return (
-          <DocumentRow
-            key={id}
-            document={document}
-            folderName={getLocationName(document.folderId)}
-          />
-        );
+        return <DocumentRow document={document} folderName={getLocationName(document.folderId)} />;
       default:
         return <QueryState query={query}>{() => null}</QueryState>;
     }

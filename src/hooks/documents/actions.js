@@ -1,8 +1,9 @@
 import { BIN_RETENTION_DAYS } from "../../../common/documents";
 import { i18n } from "../../libs/i18n";
 import { enqueueWrite } from "../../libs/outbox";
+import { submitAction } from "../../libs/outbox/submitAction";
 import { showErrorToast } from "../../libs/toast";
-import { buildItemWrite, buildVersionWrite, confirmDeletion, submitAction } from "./writes";
+import { buildItemWrite, buildVersionWrite, confirmDeletion } from "./writes";
 
 export function deleteFolder(folder) {
   return confirmDeletion(folder, {

@@ -1,8 +1,9 @@
 import { createId } from "../../helpers/ids";
 import { confirmAction } from "../../libs/confirmation";
 import { i18n } from "../../libs/i18n";
-import { enqueueWrite, submitWrite } from "../../libs/outbox";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { enqueueWrite } from "../../libs/outbox";
+import { submitAction } from "../../libs/outbox/submitAction";
+import { showErrorToast } from "../../libs/toast";
 import { useQueuedWrites } from "../outbox/useQueuedWrites";
 import { FILES_KEY, FOLDERS_KEY } from "./queries";
 
@@ -23,17 +24,6 @@ export function buildItemWrite(item, write) {
 
 export function useItemWrites(itemId) {
   return useQueuedWrites((write) => write.context?.itemId === itemId && write.state !== "sent");
-}
-
-/** Submits a write that has no form, and shows the outcome. Resolves to false when it is refused. */
-export async function submitAction(write, sentMessage) {
-  try {
-    showWriteToast(await submitWrite(write), sentMessage);
-    return true;
-  } catch (error) {
-    showErrorToast(error);
-    return false;
-  }
 }
 
 /** Asks with `message`, then deletes `url`. Resolves to whether the deletion was submitted. */
