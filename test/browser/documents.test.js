@@ -5,6 +5,7 @@ import {
   createFolder,
   createLibrary,
   createSubfolder,
+  insertDocumentCopies,
   listIds,
 } from "../server/documents/fixtures.js";
 import { createJpeg, createPdf, createProgram } from "../server/media/fixtures.js";
@@ -24,6 +25,13 @@ const { server, openPage } = await startBrowserSuite();
 async function chooseAction(page, itemName, actionName) {
   await clickButton(page, `Actions for ${itemName}`);
   await clickButton(page, actionName);
+}
+
+/** Runs in the page. */
+function findScrollParent(element) {
+  let parent = element;
+  while (getComputedStyle(parent).overflowY !== "auto") parent = parent.parentElement;
+  return parent;
 }
 
 /** Waits until the offline copy holds the list of `folder`, then disconnects. */
@@ -120,4 +128,23 @@ test("a move to a wider audience asks first", async () => {
   await clickButton(page, "Move");
   await expectText(page, "Moved");
   assert.deepEqual(await listIds(employee, "/documents"), [document.id]);
+});
+
+test("a folder of 5,000 files scrolls to its end with few rows mounted", async () => {
+  const { editor, employee, folder } = await createLibrary(server);
+  await insertDocumentCopies(server.database, await createDocument(editor, folder), 5000);
+  const page = await openPage({ user: employee, path: `folders/${folder.id}` });
+  await expectText(page, "Report 1.txt");
+  const list = await page
+    .getByRole("navigation", { name: "Folder path" })
+    .evaluateHandle(findScrollParent);
+  await page.waitForFunction(
+    (element) => {
+      element.scrollTop = element.scrollHeight;
+      return element.textContent.includes("Report 5000.txt");
+    },
+    list,
+    { polling: 50, timeout: 180_000 },
+  );
+  assert.ok((await findText(page, /^Report \d+/).count()) < 100);
 });
