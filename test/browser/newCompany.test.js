@@ -6,8 +6,10 @@ import { createPdf } from "../server/media/fixtures.js";
 import { clickButton, expectText, findText, launchBrowser, signIn } from "../support/browser.js";
 import { dropFiles } from "../support/browserFiles.js";
 import { startTestServer } from "../support/testServer.js";
+import { expectLockout } from "./lockout.js";
 import { findTitleInput, publishPost, startPost, tagPerson } from "./newsEditor.js";
 
+const NEW_PASSWORD = "pallet-in-aisle-12";
 const CREATE_COMPANY_SCRIPT = fileURLToPath(
   new URL("../../server/cli/createCompany.js", import.meta.url),
 );
@@ -70,7 +72,7 @@ for (const viewport of ["phone", "desktop"]) {
     async function completeFirstSignIn({ username, password }) {
       const page = await browser.openPage({ viewport });
       await signIn(page, username, password);
-      await page.getByLabel("New password").fill("pallet-in-aisle-12");
+      await page.getByLabel("New password").fill(NEW_PASSWORD);
       await clickButton(page, "Save password");
       await page.getByRole("heading", { name: "News", exact: true }).waitFor();
       return page;
@@ -107,6 +109,8 @@ for (const viewport of ["phone", "desktop"]) {
     await clickButton(memberPage, "Notifications, 1 new");
     await findText(memberPage, "a.admin tagged you").click();
     await memberPage.getByRole("button", { name: "Open plan.pdf" }).waitFor();
+
+    await expectLockout(await browser.openPage({ viewport }), memberOfB.username, NEW_PASSWORD);
     await browser.closePages();
   });
 }
