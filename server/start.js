@@ -7,7 +7,7 @@ import { authenticateToken } from "./auth/authentication.js";
 import { connectDatabase, migrateDatabase } from "./lib/database.js";
 import { StartupError } from "./lib/errors.js";
 import { createJobs } from "./lib/jobs.js";
-import { holdProcessLock } from "./lib/processLock.js";
+import { holdProcessLock, watchProcessLocks } from "./lib/processLock.js";
 import { createRealtime } from "./lib/realtime.js";
 import { connectRedis } from "./lib/redis.js";
 
@@ -63,8 +63,10 @@ export async function startServer(entryServices) {
   realtime.io.attach(httpServer);
   await jobs.start();
   await once(httpServer.listen(settings.port, settings.host), "listening");
+  const stopWatchingLocks = await watchProcessLocks(database, logger, realtime.resyncSockets);
 
   async function stop() {
+    stopWatchingLocks();
     // Requests and jobs that wait for a translation would delay the steps below.
     services.translator.stop();
     await closeConnections(realtime.io, httpServer);

@@ -1,14 +1,38 @@
 import PgBoss from "pg-boss";
+import { maintainJobLeases } from "./jobLeases.js";
 
 const QUEUE_SETUP_LOCK_ID = 7_001;
 const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 2, retryBackoff: true };
 
+const queueQueryErrors = new WeakSet();
+
+// pg-boss 10 does not await the statement that stores a job's result, so a lost connection at that
+// moment would end the process. The job's lease expires instead, and the job runs again.
+process.on("unhandledRejection", (error) => {
+  if (!queueQueryErrors.has(error)) throw error;
+});
+
+function createQueueConnection(database) {
+  async function executeSql(text, values) {
+    try {
+      return await database.queryRaw(text, values);
+    } catch (error) {
+      queueQueryErrors.add(error);
+      throw error;
+    }
+  }
+  return { executeSql };
+}
+
 /** The durable job queue. A job can run again after a crash, so handlers must be idempotent. */
 export function createJobs(database, logger) {
-  const boss = new PgBoss({ db: { executeSql: database.queryRaw } });
+  const boss = new PgBoss({ db: createQueueConnection(database) });
   const definitions = new Map();
   const workerIds = new Map();
-  boss.on("error", (error) => logger.warn({ err: error }, "Job queue error"));
+  const runningJobIds = new Set();
+  const logQueueError = (error) => logger.warn({ err: error }, "Job queue error");
+  let stopLeases;
+  boss.on("error", logQueueError);
 
   function wakeWorker(name) {
     if (workerIds.has(name)) boss.notifyWorker(workerIds.get(name));
@@ -30,6 +54,7 @@ export function createJobs(database, logger) {
   }
 
   async function runJob(name, job) {
+    runningJobIds.add(job.id);
     try {
       await definitions.get(name).handler(job.data);
     } catch (error) {
@@ -37,6 +62,7 @@ export function createJobs(database, logger) {
       // pg-boss stores the thrown error, whose message may quote content.
       throw new Error(`Job "${name}" failed`);
     } finally {
+      runningJobIds.delete(job.id);
       // Fetches the next job at once; otherwise a backlog drains at one job per polling interval.
       wakeWorker(name);
     }
@@ -55,7 +81,13 @@ export function createJobs(database, logger) {
     for (const name of definitions.keys()) {
       workerIds.set(name, await boss.work(name, ([job]) => runJob(name, job)));
     }
+    stopLeases = maintainJobLeases({ database, boss, runningJobIds, handleError: logQueueError });
   }
 
-  return { register, enqueue, start, stop: () => boss.stop({ timeout: 10_000 }) };
+  async function stop() {
+    await boss.stop({ timeout: 10_000 });
+    stopLeases();
+  }
+
+  return { register, enqueue, start, stop };
 }

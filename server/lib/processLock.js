@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
 import { StartupError } from "./errors.js";
+import { startInterval } from "./interval.js";
 
 const LOCK_ID = 7_002;
 // Long enough for PostgreSQL to notice that the previous process has exited.
 const LOCK_TIMEOUT_MS = 3000;
 const RECONNECT_DELAY_MS = 1000;
+const WATCH_INTERVAL_MS = 1000;
 const LOCK_NOT_AVAILABLE = "55P03";
 
 async function connectAndLock({ databaseUrl, redisUrl }) {
@@ -66,4 +68,33 @@ export async function holdProcessLock(settings, logger) {
     isReleased = true;
     await client.end();
   };
+}
+
+async function listLockHolderPids(database) {
+  const { rows } = await database.queryRaw(
+    `SELECT pid FROM pg_locks
+     WHERE locktype = 'advisory' AND objid = $1 AND granted
+       AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
+    [LOCK_ID],
+  );
+  return rows.map((row) => row.pid);
+}
+
+/**
+ * Awaits `handleLoss()` whenever a server process, this one included, has exited or lost its
+ * database connection. Resolves to a function that stops watching.
+ */
+export async function watchProcessLocks(database, logger, handleLoss) {
+  let previousPids = await listLockHolderPids(database);
+
+  async function checkLockHolders() {
+    const pids = await listLockHolderPids(database);
+    const isLockLost = previousPids.some((pid) => !pids.includes(pid));
+    previousPids = pids;
+    if (isLockLost) await handleLoss();
+  }
+
+  return startInterval(checkLockHolders, WATCH_INTERVAL_MS, (error) =>
+    logger.warn({ err: error }, "Process locks were not checked"),
+  );
 }

@@ -5,10 +5,25 @@ import { toApiError } from "./errors.js";
 
 const MAX_PACKET_BYTES = 256 * 1024;
 const ACCESS_EVENT = "access.changed";
+const GROUP_ROOM_PREFIX = "group:";
 
 export const getUserRoom = (userId) => `user:${userId}`;
-export const getGroupRoom = (groupId) => `group:${groupId}`;
+export const getGroupRoom = (groupId) => GROUP_ROOM_PREFIX + groupId;
 export const getSessionRoom = (sessionId) => `session:${sessionId}`;
+
+/** Makes `rooms` the only rooms of `socket` whose name starts with `prefix`. */
+export function replaceRooms(socket, prefix, rooms) {
+  for (const room of socket.rooms) {
+    if (room.startsWith(prefix)) socket.leave(room);
+  }
+  socket.join(rooms);
+}
+
+function joinUserRooms(socket) {
+  const { id, sessionId, groupIds } = socket.data.user;
+  socket.join([getUserRoom(id), getSessionRoom(sessionId)]);
+  replaceRooms(socket, GROUP_ROOM_PREFIX, groupIds.map(getGroupRoom));
+}
 
 /** The Socket.IO server. `authenticateToken(token)` returns the user or throws an ApiError. */
 export function createRealtime({ authenticateToken, logger, redis }) {
@@ -29,15 +44,19 @@ export function createRealtime({ authenticateToken, logger, redis }) {
   let accessVersion = 0;
   const handshakeSteps = [];
 
+  async function authorizeSocket(socket) {
+    let checkedVersion;
+    do {
+      checkedVersion = accessVersion;
+      socket.data.user = await authenticateToken(socket.handshake.auth.token);
+      for (const runStep of handshakeSteps) await runStep(socket);
+    } while (checkedVersion !== accessVersion);
+  }
+
   io.use(async (socket, next) => {
     try {
       if (redis && !redis.isReady) throw new ApiError(ERRORS.unavailable);
-      let checkedVersion;
-      do {
-        checkedVersion = accessVersion;
-        socket.data.user = await authenticateToken(socket.handshake.auth.token);
-        for (const runStep of handshakeSteps) await runStep(socket);
-      } while (checkedVersion !== accessVersion);
+      await authorizeSocket(socket);
       next();
     } catch (error) {
       const apiError = toApiError(error, logger);
@@ -45,10 +64,7 @@ export function createRealtime({ authenticateToken, logger, redis }) {
     }
   });
 
-  io.on("connection", (socket) => {
-    const { id, sessionId, groupIds } = socket.data.user;
-    socket.join([getUserRoom(id), getSessionRoom(sessionId), ...groupIds.map(getGroupRoom)]);
-  });
+  io.on("connection", joinUserRooms);
 
   // Events are lost while Redis is down. Apps catch up whenever their socket reconnects.
   redis?.on("reconnecting", () => io.local.disconnectSockets(true));
@@ -91,5 +107,30 @@ export function createRealtime({ authenticateToken, logger, redis }) {
     io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
   }
 
-  return { io, addHandshakeStep, emit, emitChange, updateGroupMembers, disconnectSessions };
+  /**
+   * Recovers from events that were lost between a commit and their emit: repeats the handshake of
+   * this process's sockets, and makes their apps catch up. One socket at a time spreads the load.
+   */
+  async function resyncSockets() {
+    for (const socket of [...io.of("/").sockets.values()]) {
+      if (!socket.connected) continue;
+      try {
+        await authorizeSocket(socket);
+        joinUserRooms(socket);
+        socket.emit("resync");
+      } catch {
+        socket.disconnect(true);
+      }
+    }
+  }
+
+  return {
+    io,
+    addHandshakeStep,
+    emit,
+    emitChange,
+    updateGroupMembers,
+    disconnectSessions,
+    resyncSockets,
+  };
 }

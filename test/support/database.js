@@ -7,3 +7,11 @@ export async function createTestDatabase() {
   await createDatabase(name);
   return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }
+
+/** Ends the server's connections to the database that `client` is connected to, and no others. */
+export async function terminateServerConnections(client) {
+  await client.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = 'everyhand'`,
+  );
+}

@@ -8,7 +8,7 @@ import { after, test } from "node:test";
 import pg from "pg";
 import { readSettings } from "../../../server/lib/settings.js";
 import { createCertificate } from "../../support/certificate.js";
-import { createTestDatabase } from "../../support/database.js";
+import { createTestDatabase, terminateServerConnections } from "../../support/database.js";
 import { spawnServer } from "../../support/serverProcess.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -82,14 +82,36 @@ test("a JSON body above 2 MB gets 413", async () => {
 test("the server recovers after losing every database connection", async () => {
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-     WHERE datname = current_database() AND application_name = 'everyhand'`,
-  );
+  await terminateServerConnections(client);
   await client.end();
   assert.ok(
     await waitUntil(async () => (await finishRequest(startRequest("/health"))).statusCode === 200),
   );
+});
+
+test("the server survives losing the connection that stores a job's result", async (context) => {
+  const client = new pg.Client(database.url);
+  await client.connect();
+  context.after(() => client.end());
+  // A sequence counts the cuts, because it is not rolled back.
+  await client.query(`
+    CREATE SEQUENCE cut_count;
+    CREATE FUNCTION cut_connection() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      PERFORM nextval('cut_count'), pg_terminate_backend(pg_backend_pid());
+      RETURN NEW;
+    END $$;
+    CREATE TRIGGER cut_connection BEFORE UPDATE ON pgboss.job FOR EACH ROW
+      WHEN (NEW.name = 'auth.cleanup' AND NEW.state = 'completed') EXECUTE FUNCTION cut_connection()`);
+
+  // The second job runs only if the process has survived the first cut.
+  for (const cutCount of [1, 2]) {
+    await client.query("INSERT INTO pgboss.job (name) VALUES ('auth.cleanup')");
+    await waitUntil(async () => {
+      const text = "SELECT FROM cut_count WHERE is_called AND last_value >= $1";
+      return (await client.query(text, [cutCount])).rowCount > 0;
+    });
+  }
+  assert.equal(server.child.exitCode, null);
 });
 
 test("SIGTERM lets a request in flight finish", async () => {
