@@ -36,13 +36,13 @@ export function createTextSchema(maxLength, { allowEmpty = false } = {}) {
   const isWithinLimit = (text) =>
     text.length <= maxLength ||
     (text.length <= maxLength * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxLength);
-  return z
-    .string()
-    .check(
-      z.trim(),
-      z.minLength(allowEmpty ? 0 : 1),
-      createCheck(isWithinLimit, { code: "too_long", limit: maxLength }),
-    );
+  return z.string().check(
+    z.trim(),
+    z.minLength(allowEmpty ? 0 : 1),
+    // PostgreSQL cannot store NUL in text.
+    createCheck((text) => !text.includes("\0"), { code: "invalid" }),
+    createCheck(isWithinLimit, { code: "too_long", limit: maxLength }),
+  );
 }
 
 /** At most `maxCount` ids; duplicates are dropped and the order is kept. */
@@ -95,8 +95,26 @@ export function validateInput(schema, input) {
   return { fields };
 }
 
+// Beyond these limits, zod overflows the call stack while it reports the issues.
+export const MAX_INPUT_VALUES = 30_000;
+export const MAX_INPUT_DEPTH = 20;
+
+function requireBoundedInput(input) {
+  let levelValues = [input];
+  let valueCount = 0;
+  for (let depth = 0; levelValues.length > 0; depth += 1) {
+    valueCount += levelValues.length;
+    if (valueCount > MAX_INPUT_VALUES) throw new ApiError(ERRORS.too_large);
+    if (depth > MAX_INPUT_DEPTH) throw createFieldError("body");
+    levelValues = levelValues.flatMap((value) =>
+      value && typeof value === "object" ? Object.values(value) : [],
+    );
+  }
+}
+
 /** Returns the parsed `input`, or throws the 400 error that names the invalid fields. */
 export function parseInput(schema, input) {
+  requireBoundedInput(input);
   const { data, fields } = validateInput(schema, input);
   if (fields) throw new ApiError(ERRORS.invalid_input, { fields });
   return data;

@@ -2,6 +2,8 @@ import { ApiError, ERRORS } from "../../common/errors.js";
 
 // SQLSTATE class 22 is "data exception", such as a NUL character or a timestamp out of range.
 const INVALID_DATA_CODE = /^22[0-9A-Z]{3}$/;
+// "Program limit exceeded", such as a name whose bytes do not fit into an index entry.
+const PROGRAM_LIMIT_CODE = "54000";
 // Connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_CODE = /^((08|40|53|57)[0-9A-Z]{3}|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 // pg gives these errors no code.
@@ -21,7 +23,8 @@ function isTransientError(error) {
 /** Maps any thrown value to the ApiError that the client gets, and logs the unexpected ones. */
 export function toApiError(error, logger) {
   if (error instanceof ApiError) return error;
-  if (error.status === 413) return new ApiError(ERRORS.too_large);
+  if (error.status === 413 || error.code === PROGRAM_LIMIT_CODE)
+    return new ApiError(ERRORS.too_large);
   if (error.status === 404) return new ApiError(ERRORS.not_found);
   if (error.status < 500 || INVALID_DATA_CODE.test(error.code)) {
     return new ApiError(ERRORS.invalid_input);

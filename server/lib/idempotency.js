@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { ApiError, ERRORS } from "../../common/errors.js";
 
+const UNIQUE_VIOLATION = "23505";
+
+/** Ids that the database generated, such as that of a document's first version, have no claim. */
+function translateKeyConflict(error) {
+  const isIdTaken = error.code === UNIQUE_VIOLATION && error.constraint === `${error.table}_pkey`;
+  return isIdTaken ? new ApiError(ERRORS.id_taken) : error;
+}
+
 /**
  * Runs `create(transaction, id)` in a transaction, unless `userId` has already created the entity
  * of `type` with this `id`, and returns the id. Throws 409 when the id belongs to another user or
@@ -15,7 +23,11 @@ export function createOnce(database, { id = randomUUID(), type, userId }, create
       values,
     );
     if (newClaim) {
-      await create(transaction, id);
+      try {
+        await create(transaction, id);
+      } catch (error) {
+        throw translateKeyConflict(error);
+      }
       return id;
     }
     const ownClaim = await transaction.queryRow(

@@ -1,7 +1,10 @@
 import sanitizeHtml from "sanitize-html";
+import { ApiError, ERRORS } from "../../common/errors.js";
 import { IMAGE_SOURCE_PATTERN, LINK_PATTERN, MENTION_ID_PATTERN } from "../../common/richText.js";
 
 const MAX_NESTING_DEPTH = 40;
+// The parser scans all open elements for each tag, so unlimited nesting takes quadratic time.
+export const MAX_OPEN_ELEMENTS = 500;
 const INLINE_TAGS = ["strong", "em", "u", "s", "a", "span"];
 const BLOCK_TAGS = [
   ...["p", "h2", "h3", "blockquote", "ul", "ol", "li", "br", "hr", "img"],
@@ -52,12 +55,26 @@ const SANITIZER_OPTIONS = {
     h5: "h3",
     h6: "h3",
   },
-  exclusiveFilter: ({ tag, attribs }) => tag === "img" && !attribs.src,
 };
 
-/** Reduces `html` to the allow-list. Images must come from `/media/:id`. */
+/**
+ * Reduces `html` to the allow-list. Images must come from `/media/:id`. Throws 413 when elements are
+ * nested more than MAX_OPEN_ELEMENTS deep.
+ */
 export function sanitizeRichText(html) {
-  return sanitizeHtml(html, SANITIZER_OPTIONS);
+  let openElementCount = 0;
+  const sanitizedHtml = sanitizeHtml(html, {
+    ...SANITIZER_OPTIONS,
+    onOpenTag() {
+      openElementCount += 1;
+      if (openElementCount > MAX_OPEN_ELEMENTS) throw new ApiError(ERRORS.too_large);
+    },
+    onCloseTag() {
+      openElementCount -= 1;
+    },
+  });
+  // The exclusiveFilter option would copy the whole output for each image that it removes.
+  return sanitizedHtml.replaceAll("<img />", "");
 }
 
 /** The text of `sanitizedHtml`, with one line for each block. */

@@ -13,11 +13,15 @@ const DETAIL_COLUMNS = `${LIST_COLUMNS},
                             'notGoing', count(*) FILTER (WHERE answer = 'notGoing'))
    FROM current_event_answers WHERE event_id = event.id) AS answer_counts`;
 
-/** All-day events have no time zone, so they are compared with `from` and `to` as written. */
+/**
+ * All-day events have no time zone, so they are compared with `from` and `to` as written. With
+ * different offsets, as when clocks go back, the written `to` can precede the written `from`.
+ */
 export function listEvents(database, viewerId, { from, to, page }) {
   return database.queryRows(
     `SELECT ${LIST_COLUMNS} FROM visible_events($1) event
-     WHERE (NOT all_day AND period && tstzrange($2, $3) OR all_day AND period && tstzrange($4, $5))
+     WHERE (NOT all_day AND period && tstzrange($2, $3)
+            OR all_day AND period && tstzrange(least($4::timestamptz, $5), greatest($4, $5)))
        AND ($6::timestamptz IS NULL OR (starts_at, id) > ($6, $7))
      ORDER BY starts_at, id LIMIT $8`,
     [viewerId, from, to, dropOffset(from), dropOffset(to), ...page.after, page.fetchCount],

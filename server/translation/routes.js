@@ -39,6 +39,7 @@ export function registerTranslation(app, services) {
       const translation = cachedTranslator.translateTexts(texts, { ...options, sourceLanguage });
       return { texts: await pTimeout(translation, { milliseconds: timeoutMs }), sourceLanguage };
     } catch (error) {
+      if (error instanceof ApiError) throw error;
       const { targetLanguage } = options;
       logger.warn({ err: error, sourceLanguage, targetLanguage }, "Translation failed");
       throw new ApiError(TRANSLATION_ERRORS.translation_unavailable);

@@ -2,7 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { extractImageIds, extractMentionIds } from "../../common/richText.js";
-import { extractPlainText, sanitizeRichText } from "../../server/lib/richText.js";
+import {
+  extractPlainText,
+  MAX_OPEN_ELEMENTS,
+  sanitizeRichText,
+} from "../../server/lib/richText.js";
 
 const ID = "0b9c1f0e-5a3d-4c7e-9f21-6d8a7b4c3e10";
 
@@ -43,4 +47,13 @@ test("plain text has one line a block and no entities", () => {
 test("text that looks like an image or a tag is neither", () => {
   const html = sanitizeRichText(`&lt;img src="/media/${ID}"&gt; &lt;span data-id="${ID}"&gt;`);
   assert.deepEqual([extractImageIds(html), extractMentionIds(html)], [[], []]);
+});
+
+test("the sanitizer refuses unbounded nesting", () => {
+  assert.throws(() => sanitizeRichText("<b>".repeat(MAX_OPEN_ELEMENTS + 1)), { status: 413 });
+});
+
+test("void and implicitly closed elements do not count as nesting", () => {
+  const count = MAX_OPEN_ELEMENTS + 1;
+  assert.equal(sanitizeRichText("<p>a<br>".repeat(count)), "<p>a<br /></p>".repeat(count));
 });
