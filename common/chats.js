@@ -29,7 +29,11 @@ export const groupChatFormSchema = z.object({
 });
 
 export const chatChangesSchema = z.partial(
-  z.object({ title: chatTitleSchema, photoId: z.nullable(idSchema) }),
+  z.object({
+    title: z.nullable(chatTitleSchema),
+    photoId: z.nullable(idSchema),
+    memberIds: memberIdsSchema,
+  }),
 );
 
 export const membersInputSchema = z.object({ memberIds: memberIdsSchema });

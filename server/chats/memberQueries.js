@@ -37,10 +37,11 @@ export async function insertMembers(transaction, { chatId, userIds, adminId }) {
   );
 }
 
-export function deleteMember(transaction, chatId, userId) {
+/** Returns undefined when none of `userIds` was a member. */
+export function deleteMembers(transaction, chatId, userIds) {
   return transaction.queryRow(
-    "DELETE FROM chat_members WHERE chat_id = $1 AND user_id = $2 RETURNING user_id",
-    [chatId, userId],
+    "DELETE FROM chat_members WHERE chat_id = $1 AND user_id = ANY($2) RETURNING user_id",
+    [chatId, userIds],
   );
 }
 

@@ -6,7 +6,7 @@ import { requireFound } from "../lib/errors.js";
 import { createOnce } from "../lib/idempotency.js";
 import {
   countActiveUsers,
-  deleteMember,
+  deleteMembers,
   ensureGroupAdmin,
   insertMembers,
   updateMemberCount,
@@ -20,10 +20,11 @@ async function lockGroup(transaction, userId, chatId) {
   return chat;
 }
 
-/** Locks a group. Throws 404 unless `userId` is a member, and 403 unless they may manage it. */
+/** Locks and returns a group. Throws 404 unless `userId` is a member, 403 unless they manage it. */
 export async function lockManagedGroup(transaction, userId, chatId) {
   const chat = await lockGroup(transaction, userId, chatId);
   if (!chat.canManage) throw new ApiError(ERRORS.forbidden);
+  return chat;
 }
 
 export async function addMembers(transaction, rooms, { chatId, userIds, adminId }) {
@@ -40,14 +41,30 @@ export async function addMembers(transaction, rooms, { chatId, userIds, adminId 
   transaction.afterCommit(() => rooms.addUsers(chatId, userIds));
 }
 
+async function removeMembers(transaction, rooms, { chatId, userIds }) {
+  requireFound(await deleteMembers(transaction, chatId, userIds));
+  await updateMemberCount(transaction, chatId);
+  await ensureGroupAdmin(transaction, chatId);
+  transaction.afterCommit(() => rooms.removeUsers(chatId, userIds));
+}
+
 /** Removes `userId` from a group. Any member may leave; removing another needs a group admin. */
 export async function removeMember(transaction, rooms, { chatId, userId, actorId }) {
   if (userId === actorId) await lockGroup(transaction, actorId, chatId);
   else await lockManagedGroup(transaction, actorId, chatId);
-  requireFound(await deleteMember(transaction, chatId, userId));
-  await updateMemberCount(transaction, chatId);
-  await ensureGroupAdmin(transaction, chatId);
-  transaction.afterCommit(() => rooms.removeUser(chatId, userId));
+  await removeMembers(transaction, rooms, { chatId, userIds: [userId] });
+}
+
+/** Makes `memberIds` and `actorId` the complete set of members of the locked group `chat`. */
+export async function replaceMembers(transaction, rooms, { chat, memberIds, actorId }) {
+  const currentIds = new Set(chat.memberIds);
+  const nextIds = new Set([actorId, ...memberIds]);
+  const removedIds = chat.memberIds.filter((id) => !nextIds.has(id));
+  const addedIds = memberIds.filter((id) => !currentIds.has(id));
+  if (removedIds.length > 0) {
+    await removeMembers(transaction, rooms, { chatId: chat.id, userIds: removedIds });
+  }
+  await addMembers(transaction, rooms, { chatId: chat.id, userIds: addedIds });
 }
 
 /** Returns the id of the direct chat of `userId` and the other member, creating it if needed. */

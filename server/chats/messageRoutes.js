@@ -70,6 +70,10 @@ export function registerMessageRoutes(app, { database, realtime, sendMessage }) 
     response.status(201).json(await sendMessage(request.user, input));
   });
 
+  app.get("/chats/:id/messages/:messageId", async (request, response) => {
+    response.json(requireFound(await findMessage(database, getSelector(request))));
+  });
+
   app.patch("/chats/:id/messages/:messageId", async (request, response) => {
     const edit = {
       selector: getSelector(request),

@@ -65,9 +65,9 @@ export function insertChat(transaction, { id, kind, title }) {
 
 export async function updateChat(transaction, chatId, { title, photoId }) {
   await transaction.queryRows(
-    `UPDATE chats SET title = coalesce($2, title),
-                      photo_id = CASE WHEN $3 THEN $4::uuid ELSE photo_id END
+    `UPDATE chats SET title = CASE WHEN $2 THEN $3 ELSE title END,
+                      photo_id = CASE WHEN $4 THEN $5::uuid ELSE photo_id END
      WHERE id = $1`,
-    [chatId, title, photoId !== undefined, photoId],
+    [chatId, title !== undefined, title, photoId !== undefined, photoId],
   );
 }

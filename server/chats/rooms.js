@@ -1,4 +1,4 @@
-import { getUserRoom } from "../lib/realtime.js";
+import { getUserRoom, replaceRooms } from "../lib/realtime.js";
 import { listChatIds } from "./memberQueries.js";
 
 const ROOM_PREFIX = "chat:";
@@ -33,10 +33,7 @@ export function createChatRooms({ database, realtime, settings }) {
       handshakes.delete(handshake);
     }
     // The handshake can repeat this step.
-    for (const room of socket.rooms) {
-      if (room.startsWith(ROOM_PREFIX)) socket.leave(room);
-    }
-    socket.join(chatIds.map(getChatRoom));
+    replaceRooms(socket, ROOM_PREFIX, chatIds.map(getChatRoom));
   }
 
   function announceMembershipChange(userIds) {
@@ -57,14 +54,15 @@ export function createChatRooms({ database, realtime, settings }) {
     emitChatChange(chatId);
   }
 
-  function removeUser(chatId, userId) {
-    announceMembershipChange([userId]);
-    io.in(getUserRoom(userId)).socketsLeave(getChatRoom(chatId));
-    realtime.emit({ userIds: [userId] }, "chat.removed", { chatId });
+  function removeUsers(chatId, userIds) {
+    if (userIds.length === 0) return;
+    announceMembershipChange(userIds);
+    io.in(userIds.map(getUserRoom)).socketsLeave(getChatRoom(chatId));
+    realtime.emit({ userIds }, "chat.removed", { chatId });
     emitChatChange(chatId);
   }
 
   io.on(MEMBERSHIP_EVENT, invalidateHandshakes);
   realtime.addHandshakeStep(joinChatRooms);
-  return { addUsers, removeUser, emitChatChange };
+  return { addUsers, removeUsers, emitChatChange };
 }

@@ -6,7 +6,12 @@ import { buildPage, parsePage } from "../lib/paging.js";
 import { setHeldImage } from "../media/holders.js";
 import { advanceReadMarker, updateMember } from "./memberQueries.js";
 import { registerMemberRoutes } from "./memberRoutes.js";
-import { createGroupChat, ensureDirectChat, lockManagedGroup } from "./membership.js";
+import {
+  createGroupChat,
+  ensureDirectChat,
+  lockManagedGroup,
+  replaceMembers,
+} from "./membership.js";
 import { registerMessageRoutes } from "./messageRoutes.js";
 import { findChat, listChats, updateChat } from "./queries.js";
 import { createReadEvents } from "./readEvents.js";
@@ -45,7 +50,11 @@ export function registerChats(app, services) {
     const userId = request.user.id;
     const chatId = request.params.id;
     const chat = await database.runTransaction(async (transaction) => {
-      await lockManagedGroup(transaction, userId, chatId);
+      const storedChat = await lockManagedGroup(transaction, userId, chatId);
+      const { memberIds } = changes;
+      if (memberIds) {
+        await replaceMembers(transaction, rooms, { chat: storedChat, memberIds, actorId: userId });
+      }
       if (changes.photoId !== undefined) {
         const photo = { holder: { type: "chat", id: chatId }, mediaId: changes.photoId };
         await setHeldImage(transaction, { ...photo, userId, path: "photoId" });

@@ -19,7 +19,10 @@ import {
 } from "./channelQueries.js";
 import { emitNewsChange } from "./events.js";
 
-const listQuerySchema = z.object({ q: searchSchema, scope: z.optional(z.literal("all")) });
+const listQuerySchema = z.object({
+  q: searchSchema,
+  scope: z.optional(z.enum(["all", "visible"])),
+});
 const createSchema = z.extend(channelInputSchema, { id: z.optional(idSchema) });
 const updateSchema = z.partial(channelInputSchema);
 
@@ -49,9 +52,9 @@ export function registerChannels(app, { database, realtime }) {
 
   app.get("/channels", async (request, response) => {
     const { q: search, scope } = parseInput(listQuerySchema, request.query);
-    if (scope && !hasRole(request.user, "admin")) throw new ApiError(ERRORS.forbidden);
+    if (scope === "all" && !hasRole(request.user, "admin")) throw new ApiError(ERRORS.forbidden);
     const page = parsePage(request.query, [z.string(), idSchema]);
-    const listChannels = scope ? listAllChannels : listVisibleChannels;
+    const listChannels = scope === "all" ? listAllChannels : listVisibleChannels;
     const channels = await listChannels(database, request.user.id, { search, page });
     response.json(buildPage(channels, page, (channel) => [channel.searchName, channel.id]));
   });

@@ -37,6 +37,10 @@ export function registerComments(app, { database, realtime }) {
     response.status(201).json(await requireComment(database, request, commentId));
   });
 
+  app.get("/news/:id/comments/:commentId", async (request, response) => {
+    response.json(await requireComment(database, request));
+  });
+
   app.patch("/news/:id/comments/:commentId", async (request, response) => {
     const { user } = request;
     const input = parseInput(commentInputSchema, request.body);

@@ -16,6 +16,22 @@ const peopleQuerySchema = z.object({
   chatId: z.optional(idSchema),
 });
 
+const MEDIA_PATH = "/media/";
+const photoUrlSchema = z.pipe(
+  z.string().check(
+    z.startsWith(MEDIA_PATH),
+    z.overwrite((url) => url.slice(MEDIA_PATH.length)),
+  ),
+  idSchema,
+);
+const profileRequestSchema = z.extend(profileInputSchema, { photoUrl: z.nullish(photoUrlSchema) });
+
+/** The data model names the photo by `photoUrl`; `photoId` wins when a body has both. */
+function parseProfileChanges(body) {
+  const { photoUrl: photoId, ...changes } = parseInput(profileRequestSchema, body);
+  return { photoId, ...changes };
+}
+
 function getMentionEntity({ postId, channelId, chatId }) {
   if (postId) return { type: "post", id: postId };
   if (channelId) return { type: "channel", id: channelId };
@@ -29,7 +45,7 @@ export function registerPeople(app, { database, realtime }) {
   });
 
   app.patch("/me", async (request, response) => {
-    const changes = parseInput(profileInputSchema, request.body);
+    const changes = parseProfileChanges(request.body);
     const userId = request.user.id;
     await database.runTransaction(async (transaction) => {
       if (changes.photoId !== undefined) {

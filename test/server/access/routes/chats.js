@@ -41,6 +41,7 @@ export default [
   createGroupRow("DELETE /chats/:id/members/:userId", expectOwner(204)),
   createGroupRow("GET /chats/:id/messages", expectMembers(200)),
   createGroupRow("POST /chats/:id/messages", expectMembers(201), { text: "Hello" }),
+  createGroupRow("GET /chats/:id/messages/:messageId", expectMembers(200)),
   createGroupRow("PATCH /chats/:id/messages/:messageId", expectOwner(200), { text: "Edited" }),
   createGroupRow("DELETE /chats/:id/messages/:messageId", expectOwner(204)),
   createGroupRow("GET /chats/:id/messages/:messageId/readers", expectMembers(200)),

@@ -59,6 +59,11 @@ export default [
   createPostRow("GET /news/:id/comments", [401, 404, 200, 200, 404]),
   createPostRow("POST /news/:id/comments", [401, 404, 201, 201, 404], { text: "Thanks" }),
   {
+    route: "GET /news/:id/comments/:commentId",
+    expected: [401, 404, 200, 200, 404],
+    prepare: prepareComment(),
+  },
+  {
     route: "PATCH /news/:id/comments/:commentId",
     expected: [401, 404, 200, 403, 404],
     prepare: prepareComment({ text: "Thank you" }),
