@@ -38,6 +38,7 @@ export default function useBackgroundWork() {
   useEffect(() => {
     const listeners = [
       ["connect", syncAreas],
+      ["resync", syncAreas],
       ["changed", invalidateChangedQueries],
       ...AREAS.flatMap((area) => Object.entries(area.socketEvents ?? {})),
     ];

@@ -82,6 +82,7 @@ async function syncRecentChats() {
 export default {
   socketEvents: {
     connect: catchUpOpenChats,
+    resync: catchUpOpenChats,
     unread: receiveUnread,
     "message.new": receiveMessage,
     "message.updated": receiveMessage,
