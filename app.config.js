@@ -1,30 +1,66 @@
+// docs/phones.md describes the environment variables.
+
 const BRAND_COLOR = "#C2410C";
 
+// Expo's template and some libraries declare these for features that Everyhand does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "ACCESS_WIFI_STATE",
+  "DOWNLOAD_WITHOUT_NOTIFICATION",
+  "READ_EXTERNAL_STORAGE",
+  "RECORD_AUDIO",
+  "SYSTEM_ALERT_WINDOW",
+  "USE_BIOMETRIC",
+  "USE_FINGERPRINT",
+  "VIBRATE",
+];
+
+const PLUGINS = [
+  "expo-font",
+  ["expo-secure-store", { faceIDPermission: false }],
+  [
+    "expo-image-picker",
+    {
+      cameraPermission: "Take a photo or video for a message, post, form or your profile.",
+      microphonePermission: "Record the sound of a video that you take.",
+      photosPermission: "Choose photos and videos for a message, post, form or your profile.",
+    },
+  ],
+  [
+    "expo-splash-screen",
+    {
+      image: "./assets/splash.png",
+      imageWidth: 120,
+      backgroundColor: "#FFFFFF",
+      dark: { backgroundColor: "#171D29" },
+    },
+  ],
+];
+
+// The development variant has no pins, and an id of its own so that it cannot replace a release.
+const isDevelopment = process.env.APP_VARIANT === "development";
+const appId = `${process.env.APP_ID || "app.everyhand"}${isDevelopment ? ".dev" : ""}`;
+const buildNumber = process.env.BUILD_NUMBER || "1";
+
 export default {
-  name: "Everyhand",
+  name: isDevelopment ? "Everyhand Dev" : "Everyhand",
   slug: "everyhand",
   scheme: "everyhand",
   version: "1.0.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.everyhand", supportsTablet: true },
+  ios: { bundleIdentifier: appId, buildNumber, supportsTablet: true },
   android: {
-    package: "app.everyhand",
+    package: appId,
+    versionCode: Number(buildNumber),
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    // The offline copy holds company content, which must not reach a private cloud backup.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: "single", favicon: "./assets/splash.png" },
   experiments: { baseUrl: "/app" },
-  plugins: [
-    "expo-font",
-    "expo-secure-store",
-    [
-      "expo-splash-screen",
-      {
-        image: "./assets/splash.png",
-        imageWidth: 120,
-        backgroundColor: "#FFFFFF",
-        dark: { backgroundColor: "#171D29" },
-      },
-    ],
-  ],
+  extra: {
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY, endpoint: process.env.BUGSNAG_ENDPOINT },
+  },
+  plugins: isDevelopment ? PLUGINS : [...PLUGINS, "./plugins/withServerPins.cjs"],
 };
