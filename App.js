@@ -7,12 +7,15 @@ import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import "./src/assets/theme/global.css";
+import IdleSignOutArea from "./src/components/auth/IdleSignOutArea";
 import PlatformRoot from "./src/components/PlatformRoot";
+import RootBoundary from "./src/components/RootBoundary";
 import ToastHost from "./src/components/ToastHost";
 import { monitorConnection } from "./src/libs/connection";
 import { PushServiceContext } from "./src/libs/pushService";
 import { queryClient } from "./src/libs/queryClient";
 import { restoreSession } from "./src/libs/session";
+import { clearLaunchUrl } from "./src/navigators/linking";
 import RootNavigator from "./src/navigators/RootNavigator";
 import { store } from "./src/redux/store";
 
@@ -41,7 +44,11 @@ export default function App({ pushService }) {
           <PlatformRoot>
             <StatusBar style="auto" />
             <PushServiceContext value={pushService}>
-              {canRenderText && <RootNavigator />}
+              <IdleSignOutArea>
+                <RootBoundary onReset={clearLaunchUrl}>
+                  {canRenderText && <RootNavigator />}
+                </RootBoundary>
+              </IdleSignOutArea>
             </PushServiceContext>
             <ToastHost />
           </PlatformRoot>

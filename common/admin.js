@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import { usernameSchema } from "./auth.js";
 import { defineErrors } from "./errors.js";
-import { displayNameSchema, groupSchema, personSchema, ROLES } from "./people.js";
+import { displayNameSchema, emailSchema, groupSchema, personSchema, ROLES } from "./people.js";
 import {
   audienceSchema,
   createCheck,
@@ -18,8 +18,6 @@ export const USER_STATUS_FILTERS = ["active", "neverSignedIn", "locked", "deacti
 /** The socket event that reports `{ completedCount, totalCount }` while passwords are issued. */
 export const PASSWORD_PROGRESS_EVENT = "passwords.progress";
 
-const MAX_EMAIL_LENGTH = 254;
-
 export const ADMIN_ERRORS = defineErrors({
   everyone_group_fixed: [409, "The group Everyone cannot be changed"],
   group_name_taken: [409, "A group with this name already exists"],
@@ -34,9 +32,6 @@ export const newUsernameSchema = usernameSchema.check(
   createCheck((username) => !/[\p{Cc}\p{Cf}]/u.test(username), { code: "invalid" }),
 );
 export const groupNameSchema = createTextSchema(100).check(z.normalize("NFC"));
-export const emailSchema = z
-  .string()
-  .check(z.trim(), z.maxLength(MAX_EMAIL_LENGTH), z.regex(z.regexes.email));
 
 const userIdsSchema = createIdListSchema(MAX_BULK_USERS);
 const roleSchema = z.enum(ROLES);

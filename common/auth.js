@@ -5,6 +5,8 @@ import { createTextSchema } from "./validation.js";
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 256;
+/** Without `keepSignedIn`, the app signs out after this long without user input. */
+export const IDLE_TIMEOUT_MINUTES = 15;
 
 export const AUTH_ERRORS = defineErrors({
   invalid_credentials: [401, "Username or password incorrect"],
@@ -15,7 +17,7 @@ export const AUTH_ERRORS = defineErrors({
 
 export const usernameSchema = createTextSchema(100).check(z.normalize("NFC"));
 
-const passwordSchema = z.string().check(z.minLength(1), z.maxLength(MAX_PASSWORD_LENGTH));
+export const passwordSchema = z.string().check(z.minLength(1), z.maxLength(MAX_PASSWORD_LENGTH));
 
 export const newPasswordSchema = z
   .string()
@@ -25,11 +27,17 @@ export const loginInputSchema = z.object({
   username: usernameSchema,
   password: passwordSchema,
   keepSignedIn: z._default(z.boolean(), true),
+  deviceName: z.optional(createTextSchema(100)),
 });
 
 export const passwordInputSchema = z.object({
   currentPassword: passwordSchema,
   newPassword: newPasswordSchema,
+});
+
+export const serverConfigSchema = z.looseObject({
+  isMailAvailable: z.boolean(),
+  crashReports: z.nullable(z.object({ apiKey: z.string(), endpoint: z.string() })),
 });
 
 export const sessionSchema = z.looseObject({

@@ -5,6 +5,7 @@ import { createIdListSchema, createTextSchema, idSchema, languageSchema } from "
 /** In ascending order of rights. */
 export const ROLES = ["employee", "editor", "admin"];
 export const MAX_MENTIONS = 100;
+const MAX_EMAIL_LENGTH = 254;
 
 export const PEOPLE_ERRORS = defineErrors({
   mention_not_allowed: [400, "Only people who can see this may be tagged"],
@@ -15,6 +16,9 @@ export function hasRole(user, minimumRole) {
 }
 
 export const displayNameSchema = createTextSchema(100);
+export const emailSchema = z
+  .string()
+  .check(z.trim(), z.minLength(1), z.maxLength(MAX_EMAIL_LENGTH), z.regex(z.regexes.email));
 export const mentionsSchema = createIdListSchema(MAX_MENTIONS);
 
 /** What any colleague may know of a user. The SQL function `person_json` builds it. */

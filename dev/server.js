@@ -6,6 +6,7 @@ import { createLocalTranslator } from "../server/translation/engine/localTransla
 import { createDatabase, getDatabaseUrl } from "./database.js";
 import { createMetro } from "./metro.js";
 import { downloadSampleModels } from "./models.js";
+import { printingMailSender } from "./printingMailSender.js";
 import { loadSampleCompany } from "./samples/index.js";
 import { SAMPLE_PASSWORD, STAFF, TEST_USERNAMES } from "./samples/staff.js";
 
@@ -13,11 +14,12 @@ const DATABASE_NAME = "everyhand_dev";
 
 const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
-async function readDevSettings({ DATABASE_URL, PORT, MEDIA_DIR, MODELS_DIR }) {
+async function readDevSettings({ DATABASE_URL, DEV_HOST, PORT, MEDIA_DIR, MODELS_DIR }) {
   if (!DATABASE_URL) await createDatabase(DATABASE_NAME);
   return {
     databaseUrl: DATABASE_URL || getDatabaseUrl(DATABASE_NAME),
-    host: "127.0.0.1",
+    // Not HOST, which some shells export: the test logins must reach the network only on request.
+    host: DEV_HOST || "127.0.0.1",
     port: Number(PORT || 3000),
     mediaDirectory: MEDIA_DIR || resolvePath("../.data/media"),
     modelsDirectory: MODELS_DIR || resolvePath("../models"),
@@ -47,6 +49,7 @@ await runCommand(async () => {
     settings,
     logger,
     translator: createLocalTranslator({ modelsDirectory: settings.modelsDirectory, logger }),
+    mailSender: printingMailSender,
     mountWebApp: (app) => app.use(metro.proxy),
   });
   server.httpServer.on("upgrade", metro.proxy.upgrade);

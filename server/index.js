@@ -1,5 +1,6 @@
 import { runCommand } from "./lib/errors.js";
 import { createLogger } from "./lib/logger.js";
+import { createSmtpSender } from "./lib/mail.js";
 import { readSettings } from "./lib/settings.js";
 import { serveWebBuild } from "./lib/webApp.js";
 import { startServer } from "./start.js";
@@ -12,7 +13,8 @@ await runCommand(async () => {
     settings,
     logger,
     translator: createLocalTranslator({ modelsDirectory: settings.modelsDirectory, logger }),
-    mountWebApp: (app) => serveWebBuild(app, settings.webDirectory),
+    mailSender: settings.mail && createSmtpSender(settings.mail),
+    mountWebApp: (app) => serveWebBuild(app, settings.webDirectory, settings.crashReports),
   });
   logger.info({ host: settings.host, port: server.port }, "Listening");
 

@@ -1,7 +1,6 @@
-import { SESSION_IDLE_DAYS } from "./sessions.js";
-
 const SELECT_CREDENTIALS = `
-  SELECT id, username, password_hash, password_expires_at <= now() AS is_password_expired
+  SELECT id, username, password_hash, password_expires_at <= now() AS is_password_expired,
+         CASE WHEN email_confirmed_at IS NOT NULL THEN email END AS confirmed_email
   FROM users WHERE deactivated_at IS NULL`;
 
 export function findCredentialsByUsername(database, username) {
@@ -35,10 +34,18 @@ export function replacePassword(transaction, credentials, passwordHash) {
   );
 }
 
+/** Stores `email` as confirmed; null removes the address. */
+export async function setConfirmedEmail(transaction, userId, email) {
+  await transaction.queryRows(
+    `UPDATE users SET email = $2, email_confirmed_at = CASE WHEN $2::text IS NOT NULL THEN now() END
+     WHERE id = $1`,
+    [userId, email],
+  );
+}
+
 export async function deleteExpiredAuthRows(database) {
   await database.queryRows(
-    "DELETE FROM sessions WHERE last_used_at < now() - make_interval(days => $1)",
-    [SESSION_IDLE_DAYS],
+    "DELETE FROM mail_codes WHERE greatest(expires_at, request_count_resets_at) < now()",
   );
   await database.queryRows(
     "DELETE FROM login_failures WHERE last_failed_at < now() - interval '30 days'",

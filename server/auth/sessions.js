@@ -1,17 +1,26 @@
 import { hash, randomBytes } from "node:crypto";
+import { IDLE_TIMEOUT_MINUTES } from "../../common/auth.js";
 
 export const SESSION_IDLE_DAYS = 90;
+// Longer than the app's own timeout, because `last_used_at` can trail user input by two minutes.
+export const SHARED_SESSION_IDLE_MINUTES = IDLE_TIMEOUT_MINUTES + 5;
 const MAX_USER_AGENT_LENGTH = 300;
+
+const IS_LIVE = `sessions.last_used_at > now() - CASE WHEN sessions.keep_signed_in
+  THEN interval '${SESSION_IDLE_DAYS} days' ELSE interval '${SHARED_SESSION_IDLE_MINUTES} minutes' END`;
 
 const hashToken = (token) => hash("sha256", token, "buffer");
 
 /** Stores a new session and returns its token, which exists only as a hash afterwards. */
-export async function createSession(database, { userId, keepSignedIn, userAgent = "" }) {
+export async function createSession(
+  database,
+  { userId, keepSignedIn, userAgent = "", deviceName },
+) {
   const token = randomBytes(32).toString("base64url");
   await database.queryRows(
-    `INSERT INTO sessions (token_hash, user_id, keep_signed_in, user_agent)
-     VALUES ($1, $2, $3, $4)`,
-    [hashToken(token), userId, keepSignedIn, userAgent.slice(0, MAX_USER_AGENT_LENGTH)],
+    `INSERT INTO sessions (token_hash, user_id, keep_signed_in, user_agent, device_name)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [hashToken(token), userId, keepSignedIn, userAgent.slice(0, MAX_USER_AGENT_LENGTH), deviceName],
   );
   return token;
 }
@@ -25,17 +34,30 @@ export async function findSessionUser(database, token) {
             coalesce(users.preferred_language, (SELECT default_language FROM companies)) AS language,
             sessions.last_used_at < now() - interval '1 minute' AS is_last_use_stale
      FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $1 AND users.deactivated_at IS NULL
-       AND sessions.last_used_at > now() - make_interval(days => $2)`,
-    [hashToken(token), SESSION_IDLE_DAYS],
+     WHERE sessions.token_hash = $1 AND users.deactivated_at IS NULL AND ${IS_LIVE}`,
+    [hashToken(token)],
   );
   // Updating on every request would turn each read into a write.
   if (user?.isLastUseStale) {
-    await database.queryRows("UPDATE sessions SET last_used_at = now() WHERE id = $1", [
-      user.sessionId,
-    ]);
+    await database.queryRows(
+      `UPDATE sessions SET last_used_at = now() WHERE id = $1 AND ${IS_LIVE}`,
+      [user.sessionId],
+    );
   }
   return user;
+}
+
+/** Lists the live sessions of the signed-in `user`: the current one, then newest first. */
+export function listSessions(database, user, page) {
+  return database.queryRows(
+    `SELECT id, id = $2 AS is_current, device_name, user_agent, keep_signed_in, created_at,
+            last_used_at
+     FROM sessions
+     WHERE user_id = $1 AND ${IS_LIVE}
+       AND ($3::boolean IS NULL OR (id = $2, created_at, id) < ($3, $4, $5))
+     ORDER BY is_current DESC, created_at DESC, id DESC LIMIT $6`,
+    [user.id, user.sessionId, ...page.after, page.fetchCount],
+  );
 }
 
 /** Ends the sessions of `userIds`, except `keptSessionId`, and closes their sockets on commit. */
@@ -55,4 +77,19 @@ export async function endSession(database, realtime, { userId, sessionId }) {
   );
   if (session) realtime.disconnectSessions([sessionId]);
   return Boolean(session);
+}
+
+/** Deletes expired sessions and closes their sockets, which are authenticated only on connect. */
+export async function endExpiredSessions(database, realtime) {
+  const sessions = await database.queryRows(
+    `DELETE FROM sessions WHERE NOT (${IS_LIVE}) RETURNING id`,
+  );
+  realtime.disconnectSessions(sessions.map(({ id }) => id));
+}
+
+/** For commands, which cannot reach the server's sockets; `endExpiredSessions` closes those. */
+export async function expireUserSessions(transaction, userId) {
+  await transaction.queryRows("UPDATE sessions SET last_used_at = '-infinity' WHERE user_id = $1", [
+    userId,
+  ]);
 }

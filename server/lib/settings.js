@@ -1,6 +1,7 @@
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import * as z from "zod/mini";
+import { DEFAULT_CRASH_ENDPOINT } from "../../common/crashReports.js";
 import { StartupError } from "./errors.js";
 
 const ROOT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
@@ -29,7 +30,11 @@ const environmentSchema = z.extend(databaseEnvironmentSchema, {
   PUBLIC_URL: createUrlSchema(/^https$/, "must be an https:// address"),
   REDIS_URL: createUrlSchema(/^rediss?$/, "must be a redis:// or rediss:// address"),
   SMTP_URL: createUrlSchema(/^smtps?$/, "must be an smtp:// or smtps:// address"),
-  MAIL_FROM: optionalText,
+  MAIL_FROM: z.optional(z.string().check(z.includes("@", "must hold an e-mail address"))),
+  BUGSNAG_API_KEY: z.optional(
+    z.string().check(z.regex(/^[0-9a-f]{32}$/i, "must be 32 hexadecimal digits")),
+  ),
+  BUGSNAG_ENDPOINT: createUrlSchema(/^https$/, "must be an https:// address"),
   MODELS_DIR: z._default(z.string(), path.join(ROOT_DIRECTORY, "models")),
   LOG_LEVEL: z._default(
     z.enum(
@@ -54,6 +59,16 @@ function parseTrustProxy(value) {
   if (value === undefined || value === "false") return false;
   if (value === "true") return 1;
   return /^\d+$/.test(value) ? Number(value) : value;
+}
+
+function toMailSettings({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
+  if (!SMTP_URL) return undefined;
+  const defaultFrom = `Everyhand <everyhand@${new URL(PUBLIC_URL ?? SMTP_URL).hostname}>`;
+  return { smtpUrl: SMTP_URL, from: MAIL_FROM ?? defaultFrom };
+}
+
+function toCrashReportSettings({ BUGSNAG_API_KEY, BUGSNAG_ENDPOINT = DEFAULT_CRASH_ENDPOINT }) {
+  return BUGSNAG_API_KEY && { apiKey: BUGSNAG_API_KEY, endpoint: BUGSNAG_ENDPOINT };
 }
 
 export function readDatabaseUrl(environment) {
@@ -83,8 +98,8 @@ export function readSettings(environment) {
     trustProxy,
     publicUrl: values.PUBLIC_URL,
     redisUrl: values.REDIS_URL,
-    smtpUrl: values.SMTP_URL,
-    mailFrom: values.MAIL_FROM,
+    mail: toMailSettings(values),
+    crashReports: toCrashReportSettings(values),
     logLevel: values.LOG_LEVEL,
   };
 }

@@ -2,24 +2,28 @@ import express from "express";
 import expressStaticGzip from "express-static-gzip";
 import helmet from "helmet";
 
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'self'"],
-    scriptSrc: ["'self'"],
-    // react-native-web writes inline styles.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    imgSrc: ["'self'", "blob:", "data:"],
-    mediaSrc: ["'self'", "blob:"],
-    workerSrc: ["'self'", "blob:"],
-    connectSrc: ["'self'", "blob:", "https://notify.bugsnag.com"],
-    objectSrc: ["'none'"],
-    baseUri: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
-  },
+const POLICY_DIRECTIVES = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
+  // react-native-web writes inline styles.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", "blob:", "data:"],
+  mediaSrc: ["'self'", "blob:"],
+  workerSrc: ["'self'", "blob:"],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
 };
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+
+function createContentSecurityPolicy(crashReports) {
+  const crashOrigins = crashReports ? [new URL(crashReports.endpoint).origin] : [];
+  return helmet.contentSecurityPolicy({
+    useDefaults: false,
+    directives: { ...POLICY_DIRECTIVES, connectSrc: ["'self'", "blob:", ...crashOrigins] },
+  });
+}
 
 function setCacheHeader(response, filePath) {
   const isImmutable = CONTENT_HASH.test(filePath);
@@ -29,15 +33,15 @@ function setCacheHeader(response, filePath) {
   );
 }
 
-/** Serves the web build in `webDirectory` under /app/. */
-export function serveWebBuild(app, webDirectory) {
+/** Serves the web build in `webDirectory` under /app/. `crashReports` is the optional setting. */
+export function serveWebBuild(app, webDirectory, crashReports) {
   const serveFiles = expressStaticGzip(webDirectory, {
     enableBrotli: true,
     orderPreference: ["br"],
     serveStatic: { setHeaders: setCacheHeader },
   });
   const router = express.Router();
-  router.use(helmet.contentSecurityPolicy(CONTENT_SECURITY_POLICY), serveFiles);
+  router.use(createContentSecurityPolicy(crashReports), serveFiles);
   router.get("/{*deepLink}", (request, response, next) => {
     // A missing script of an earlier release must fail instead of receiving the page.
     if (/^\/(_expo|assets)\//.test(request.path)) return response.sendStatus(404);

@@ -9,7 +9,12 @@ import { createResponseError } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-const http = create({ baseURL: SERVER_URL, timeout: REQUEST_TIMEOUT_MS });
+const http = create({
+  baseURL: SERVER_URL,
+  timeout: REQUEST_TIMEOUT_MS,
+  // Keeps the session cookie out of a phone's cookie jar. Browsers ignore it for their own origin.
+  withCredentials: false,
+});
 let handleUnauthorized;
 let pendingTokenRestore;
 

@@ -3,6 +3,7 @@ import { createSession, revokeToken } from "../api/auth";
 import { getToken, setUnauthorizedHandler } from "../api/client";
 import { sessionClosed, sessionClosing, sessionOpened } from "../redux/slice/sessionSlice";
 import { store } from "../redux/store";
+import { reportCrash } from "./crashReports/reporter";
 import { clearCredentials, loadCredentials, saveCredentials } from "./credentials";
 import { closeDrafts, openDrafts } from "./drafts";
 import { getFileStore } from "./media/fileStore";
@@ -69,9 +70,16 @@ export function expireSession() {
 /** Opens the stored session at launch, without waiting for the network. */
 export async function restoreSession() {
   setUnauthorizedHandler(expireSession);
-  const credentials = await loadCredentials();
-  if (credentials) await openSession(credentials);
-  else store.dispatch(sessionClosed());
+  try {
+    const credentials = await loadCredentials();
+    if (credentials) return await openSession(credentials);
+    // A session without `keepSignedIn` leaves its downloads behind when the app is terminated.
+    await clearMediaCache();
+  } catch (error) {
+    // Unreadable storage must lead to sign-in, not to an endless splash screen.
+    reportCrash(error);
+  }
+  store.dispatch(sessionClosed());
 }
 
 export async function signIn(input) {
@@ -82,10 +90,10 @@ export async function signIn(input) {
   await openSession({ ...credentials, user });
 }
 
-export async function signOut() {
+export async function signOut({ keepsUnsentInput = false } = {}) {
   // Signing out must also work without a connection.
   await getToken()
     .then(revokeToken)
     .catch(() => {});
-  await closeSession({ keepsUnsentInput: false });
+  await closeSession({ keepsUnsentInput });
 }

@@ -13,6 +13,7 @@ import { serveWebBuild } from "../../server/lib/webApp.js";
 import { startServer } from "../../server/start.js";
 import { createTestDatabase } from "./database.js";
 import { connectSocketClient } from "./socketClient.js";
+import { createStandInMailSender, takeMail } from "./standInMailSender.js";
 import { createStandInTranslator } from "./standInTranslator.js";
 import { TEST_PASSWORD } from "./testPassword.js";
 
@@ -28,6 +29,7 @@ export async function startTestServer({
   settings: overrides,
   hasCompany = true,
   translator = createStandInTranslator(),
+  mailSender = createStandInMailSender(),
   ...services
 } = {}) {
   const testDatabase = await createTestDatabase();
@@ -46,8 +48,9 @@ export async function startTestServer({
       if (JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
     },
   });
-  const mountWebApp = (app) => serveWebBuild(app, WEB_DIRECTORY);
-  const start = () => startServer({ settings, logger, mountWebApp, translator, ...services });
+  const mountWebApp = (app) => serveWebBuild(app, WEB_DIRECTORY, settings.crashReports);
+  const start = () =>
+    startServer({ settings, logger, mountWebApp, translator, mailSender, ...services });
 
   let server = await start();
   settings.port = server.port;
@@ -95,6 +98,7 @@ export async function startTestServer({
     createGroup,
     createUser,
     createUserSession,
+    takeMail: (email) => takeMail(mailSender.mails, email),
     get app() {
       return server.app;
     },

@@ -1,6 +1,6 @@
-import { emailSchema, groupNameSchema, newUsernameSchema } from "../../../common/admin.js";
+import { groupNameSchema, newUsernameSchema } from "../../../common/admin.js";
 import { LANGUAGES } from "../../../common/languages.js";
-import { displayNameSchema } from "../../../common/people.js";
+import { displayNameSchema, emailSchema } from "../../../common/people.js";
 import { languageSchema, validateInput } from "../../../common/validation.js";
 import { foldKeyword } from "./cells.js";
 

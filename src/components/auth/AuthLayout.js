@@ -22,9 +22,11 @@ export default function AuthLayout({ title, titleVariant = "title", hint, childr
               <AppText role="heading" variant={titleVariant} align="center">
                 {title}
               </AppText>
-              <AppText tone="muted" align="center">
-                {hint}
-              </AppText>
+              {Boolean(hint) && (
+                <AppText tone="muted" align="center">
+                  {hint}
+                </AppText>
+              )}
             </View>
             {children}
           </View>

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { MIN_PASSWORD_LENGTH } from "../../../common/auth";
 import usePasswordForm from "../../hooks/auth/usePasswordForm";
 import Button from "../Button";
 import FormError from "../FormError";
 import FormField from "../FormField";
 import PasswordField from "../PasswordField";
+import NewPasswordField from "./NewPasswordField";
 
 /** Changes the password. It asks for the current one unless `currentPassword` is given. */
 export default function PasswordForm({ currentPassword, onChanged }) {
@@ -23,16 +23,7 @@ export default function PasswordForm({ currentPassword, onChanged }) {
           onSubmitEditing={() => form.setFocus("newPassword")}
         />
       )}
-      <FormField
-        form={form}
-        name="newPassword"
-        component={PasswordField}
-        label={t("auth.newPassword")}
-        hint={t("auth.newPasswordHint", { limit: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
-      />
+      <NewPasswordField form={form} onSubmitEditing={submitForm} />
       <FormError form={form} />
       <Button
         label={t("auth.savePassword")}

@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import Lock from "lucide-react-native/icons/lock";
-import { Suspense, useEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
-import LoadingState from "../../components/LoadingState";
 import Screen from "../../components/Screen";
+import ScreenBoundary from "../../components/ScreenBoundary";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import { applyPendingRelease } from "../../libs/releases";
 import { ROUTES } from "./routes";
@@ -18,7 +18,7 @@ function ScreenGate({ minimumRole = "employee", children }) {
     const timer = setTimeout(applyPendingRelease);
     return () => clearTimeout(timer);
   }, []);
-  if (useHasRole(minimumRole)) return <Suspense fallback={<LoadingState />}>{children}</Suspense>;
+  if (useHasRole(minimumRole)) return <ScreenBoundary>{children}</ScreenBoundary>;
   return (
     <Screen title="Everyhand">
       <EmptyState icon={Lock} title={t("errors.forbidden")} hint={t("common.askAdminHint")} />

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import AuthLayout from "../../components/auth/AuthLayout";
+import UsernameField from "../../components/auth/UsernameField";
 import Button from "../../components/Button";
 import ChoiceRow from "../../components/ChoiceRow";
 import FormError from "../../components/FormError";
@@ -7,18 +8,18 @@ import FormField from "../../components/FormField";
 import PasswordField from "../../components/PasswordField";
 import useSignInForm from "../../hooks/auth/useSignInForm";
 
-export default function SignInScreen({ route }) {
+export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { form, submitForm } = useSignInForm(route.params?.username);
+
+  function openPasswordReset() {
+    navigation.navigate("ForgotPassword", { username: form.getValues("username") });
+  }
+
   return (
     <AuthLayout title="Everyhand" titleVariant="display" hint={t("auth.signInHint")}>
-      <FormField
+      <UsernameField
         form={form}
-        name="username"
-        label={t("auth.username")}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="username"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
@@ -40,6 +41,7 @@ export default function SignInScreen({ route }) {
       />
       <FormError form={form} />
       <Button label={t("auth.signIn")} isBusy={form.formState.isSubmitting} onPress={submitForm} />
+      <Button variant="text" label={t("auth.forgotPassword")} onPress={openPasswordReset} />
     </AuthLayout>
   );
 }

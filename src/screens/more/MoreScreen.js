@@ -4,6 +4,8 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import Send from "lucide-react-native/icons/send";
 import Settings from "lucide-react-native/icons/settings";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -91,6 +93,17 @@ export default function MoreScreen({ navigation }) {
             icon={KeyRound}
             label={t("auth.changePassword")}
             onPress={createOpener("ChangePassword")}
+          />
+          <MenuRow
+            icon={Mail}
+            label={t("email.title")}
+            hint={t("email.menuHint")}
+            onPress={createOpener("RecoveryEmail")}
+          />
+          <MenuRow
+            icon={MonitorSmartphone}
+            label={t("devices.title")}
+            onPress={createOpener("Devices")}
           />
           <MenuRow
             icon={ShieldCheck}

@@ -17,6 +17,7 @@ async function callFixture(name, ...parameters) {
 }
 
 export const createGroup = (...parameters) => callFixture("createGroup", ...parameters);
+export const takeMail = (email) => callFixture("takeMail", email);
 export const queryRows = (...parameters) => callFixture("queryRows", ...parameters);
 
 /** Creates a user on the server that all native tests share. `user.api` is their axios client. */

@@ -9,6 +9,7 @@ const FIXTURE_FUNCTIONS = {
   createUser: server.createUser,
   createGroup: server.createGroup,
   queryRows: server.database.queryRows,
+  takeMail: server.takeMail,
 };
 
 const fixtureServer = express()

@@ -1,6 +1,14 @@
 import { TEST_PASSWORD } from "../../../support/testPassword.js";
+import {
+  createEmail,
+  createUserWithEmail,
+  findSessionId,
+  NEW_PASSWORD,
+  requestEmailCode,
+  requestResetCode,
+} from "../../auth/fixtures.js";
 
-/** A user with the actor's role, for requests that end sessions. */
+/** A user with the actor's role, for requests that end sessions or use up a limit. */
 function createDisposableUser({ server, actor }) {
   return actor.role ? server.createUser({ role: actor.role }) : actor;
 }
@@ -8,6 +16,7 @@ function createDisposableUser({ server, actor }) {
 export default [
   { route: "GET /", expected: [302, 302, 302, 302, 302] },
   { route: "GET /health", expected: [200, 200, 200, 200, 200] },
+  { route: "GET /config", expected: [200, 200, 200, 200, 200] },
   {
     route: "POST /auth/login",
     expected: [200, 200, 200, 200, 200],
@@ -19,7 +28,7 @@ export default [
     expected: [401, 200, 200, 200, 200],
     prepare: async (fixture) => ({
       client: await createDisposableUser(fixture),
-      body: { currentPassword: TEST_PASSWORD, newPassword: "pallet-in-aisle-12" },
+      body: { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD },
     }),
   },
   {
@@ -27,4 +36,50 @@ export default [
     expected: [401, 204, 204, 204, 204],
     prepare: async (fixture) => ({ client: await createDisposableUser(fixture) }),
   },
+  { route: "GET /auth/sessions", expected: [401, 200, 200, 200, 200] },
+  {
+    route: "DELETE /auth/sessions",
+    expected: [401, 204, 204, 204, 204],
+    prepare: async (fixture) => ({ client: await createDisposableUser(fixture) }),
+  },
+  {
+    route: "DELETE /auth/sessions/:id",
+    expected: [401, 404, 204, 404, 404],
+    prepare: async ({ server, employee }) => ({
+      path: `/auth/sessions/${await findSessionId(await server.createUserSession(employee))}`,
+    }),
+  },
+  {
+    route: "POST /auth/password-reset",
+    expected: [204, 204, 204, 204, 204],
+    prepare: ({ employee }) => ({ body: { username: employee.username } }),
+  },
+  {
+    route: "POST /auth/password-reset/confirmation",
+    expected: [204, 204, 204, 204, 204],
+    prepare: async ({ server }) => {
+      const user = await createUserWithEmail(server);
+      const code = await requestResetCode(server, user);
+      return { body: { username: user.username, code, newPassword: NEW_PASSWORD } };
+    },
+  },
+  { route: "GET /me/email", expected: [401, 200, 200, 200, 200] },
+  {
+    route: "PUT /me/email",
+    expected: [401, 200, 200, 200, 200],
+    prepare: async (fixture) => ({
+      client: await createDisposableUser(fixture),
+      body: { email: createEmail(), currentPassword: TEST_PASSWORD },
+    }),
+  },
+  {
+    route: "POST /me/email/confirmation",
+    expected: [401, 200, 200, 200, 200],
+    prepare: async (fixture) => {
+      const client = await createDisposableUser(fixture);
+      const code = client.token && (await requestEmailCode(fixture.server, client));
+      return { client, body: { code } };
+    },
+  },
+  { route: "DELETE /me/email", expected: [401, 200, 200, 200, 200] },
 ];

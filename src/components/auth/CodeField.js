@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { CODE_LENGTH } from "../../../common/authAccount";
+import FormField from "../FormField";
+
+/** The field `code` of a form, for a mailed code. */
+export default function CodeField(props) {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      name="code"
+      label={t("auth.code")}
+      hint={t("auth.codeHint", { length: CODE_LENGTH })}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { useEmailCodeForm } from "../../hooks/auth/recoveryEmail";
+import Button from "../Button";
+import FormError from "../FormError";
+import Notice from "../Notice";
+import CodeField from "./CodeField";
+
+export default function EmailCodeForm({ email, onRequestNewCode }) {
+  const { t } = useTranslation();
+  const { form, submitForm } = useEmailCodeForm();
+  return (
+    <>
+      <Notice message={t("email.codeSent", { email })} />
+      <CodeField form={form} onSubmitEditing={submitForm} />
+      <FormError form={form} />
+      <Button
+        label={t("email.confirm")}
+        isBusy={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+      <Button variant="secondary" label={t("auth.requestNewCode")} onPress={onRequestNewCode} />
+    </>
+  );
+}

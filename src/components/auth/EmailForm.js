@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { useEmailForm } from "../../hooks/auth/recoveryEmail";
+import Button from "../Button";
+import FormError from "../FormError";
+import FormField from "../FormField";
+import PasswordField from "../PasswordField";
+
+/** Asks for an address, initially `email`, and sends a code to it. */
+export default function EmailForm({ email, onRequested }) {
+  const { t } = useTranslation();
+  const { form, submitForm } = useEmailForm({ email, onRequested });
+  return (
+    <>
+      <FormField
+        form={form}
+        name="email"
+        label={t("email.address")}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("currentPassword")}
+      />
+      <FormField
+        form={form}
+        name="currentPassword"
+        component={PasswordField}
+        label={t("auth.currentPassword")}
+        autoComplete="current-password"
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      <FormError form={form} />
+      <Button
+        label={t("auth.sendCode")}
+        isBusy={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

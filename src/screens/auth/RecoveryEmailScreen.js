@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/AppText";
+import EmailSteps from "../../components/auth/EmailSteps";
+import Button from "../../components/Button";
+import Notice from "../../components/Notice";
+import QueryState from "../../components/QueryState";
+import Screen from "../../components/Screen";
+import ScrollBody from "../../components/ScrollBody";
+import { useEmailRemoval, useEmailStatus } from "../../hooks/auth/recoveryEmail";
+
+export default function RecoveryEmailScreen() {
+  const { t } = useTranslation();
+  const query = useEmailStatus();
+  const { confirmRemoval, isPending } = useEmailRemoval();
+  return (
+    <Screen isPlain title={t("email.title")}>
+      <QueryState query={query}>
+        {(status) => (
+          <ScrollBody>
+            {status.isMailAvailable ? (
+              <>
+                <AppText tone="muted">{t("email.hint")}</AppText>
+                <EmailSteps status={status} />
+              </>
+            ) : (
+              <Notice message={t("errors.mail_not_configured")} />
+            )}
+            {Boolean(status.email ?? status.pendingEmail) && (
+              <Button
+                variant="text"
+                label={t("email.remove")}
+                isBusy={isPending}
+                onPress={confirmRemoval}
+              />
+            )}
+          </ScrollBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
