@@ -18,7 +18,9 @@ export default function Notice({ tone = "info", icon, message, className, childr
     >
       <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? Info} tone={tone} />
       <View className="shrink items-start gap-2">
-        <AppText tone={tone}>{message}</AppText>
+        <AppText tone={tone} className="max-w-full">
+          {message}
+        </AppText>
         {children}
       </View>
     </View>
