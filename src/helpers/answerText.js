@@ -1,6 +1,7 @@
 import { formatDecimal } from "../../common/decimals";
 import { isEmptyAnswer, SCALE_VALUES } from "../../common/questions";
-import { formatDate, formatNumber, getLocale } from "./format";
+import { getLocale } from "../libs/i18n";
+import { formatDate, formatNumber } from "./format";
 
 const FORMATTERS_BY_KIND = {
   single: (answer, getText) => getText(answer),

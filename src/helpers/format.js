@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
-import { getBaseLanguage } from "../../common/languages";
-import { getDeviceLanguages, i18n } from "../libs/i18n";
+import { getLocale, i18n } from "../libs/i18n";
 
 const DATE_FORMATS = {
   time: { timeStyle: "short" },
@@ -15,13 +14,6 @@ const DATE_FORMATS = {
 
 // Creating an Intl formatter costs far more than using one.
 const formattersByKey = new Map();
-
-/** The interface language, with the device's region when the device uses that language. */
-export function getLocale() {
-  const deviceTag = getDeviceLanguages().find((tag) => getBaseLanguage(tag) === i18n.language);
-  // Chromium reports "en-US@posix" under the C locale, which Intl rejects.
-  return deviceTag?.split("@")[0] ?? i18n.language;
-}
 
 function getFormatter(name, createFormatter) {
   const key = `${i18n.language}:${name}`;

@@ -22,13 +22,35 @@ let requestedTags;
 export const getDeviceLanguages = () => getLocales().map((locale) => locale.languageTag);
 export const loadChosenLanguage = () => deviceStore.get(LANGUAGE_KEY);
 
+/** `language` with the device's region when the device uses that language. */
+export function getLanguageTag(language = i18n.language) {
+  const deviceTag = getDeviceLanguages().find((tag) => getBaseLanguage(tag) === language);
+  // Chromium reports "en-US@posix" under the C locale, and Android can append "-u-" preferences.
+  if (deviceTag) return deviceTag.split(/@|-u-/)[0];
+  // The English texts are British, while Intl formats plain "en" as American.
+  return language === "en" ? "en-GB" : language;
+}
+
+/**
+ * The locale for Intl. Arabic regions can default to another calendar than the planner's, and to
+ * other digits than those in the texts, so both are fixed.
+ */
+export const getLocale = (language) => `${getLanguageTag(language)}-u-ca-gregory-nu-latn`;
+
+// The built-in "number" format uses the bare language, so it would disagree with formatNumber.
+i18n.services.formatter.addCached("number", (language) => {
+  const formatter = new Intl.NumberFormat(getLocale(language));
+  return (value) => formatter.format(value);
+});
+
 /** Loads the first of `languageTags` that the interface supports, or English, and returns it. */
 export async function loadLanguage(languageTags) {
   const candidates = languageTags.filter(Boolean).map(getBaseLanguage);
   const language = candidates.find((candidate) => candidate in LOCALE_LOADERS) ?? "en";
   if (!i18n.hasResourceBundle(language, "translation")) {
     const { default: bundles } = await LOCALE_LOADERS[language]();
-    for (const bundle of bundles) i18n.addResourceBundle(language, "translation", bundle, true);
+    for (const bundle of [bundles].flat())
+      i18n.addResourceBundle(language, "translation", bundle, true);
   }
   return language;
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Platform } from "react-native";
 import { formatDecimal, parseDecimal } from "../../../common/decimals";
-import { getLocale } from "../../helpers/format";
+import { getLocale } from "../../libs/i18n";
 import TextField from "../TextField";
 
 // The decimal pad of iOS has no minus sign.

@@ -1,6 +1,12 @@
-import { getCalendars, Weekday } from "expo-localization";
+import { getBaseLanguage } from "../../../common/languages";
+import { getDeviceLanguages, i18n } from "../../libs/i18n";
+import { getDeviceFirstWeekday } from "./deviceFirstWeekday";
 
-/** The first day of the week in the device's settings: 0 for Sunday, up to 6 for Saturday. */
+const MONDAY = 1;
+const SATURDAY = 6;
+
+/** The device's setting if it uses the interface language, else that language's. 0 is Sunday. */
 export function getFirstWeekday() {
-  return (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY;
+  if (getBaseLanguage(getDeviceLanguages()[0]) === i18n.language) return getDeviceFirstWeekday();
+  return i18n.language === "ar" ? SATURDAY : MONDAY;
 }

@@ -1,4 +1,4 @@
-import { i18n, loadLanguage } from "../i18n";
+import { getLocale, i18n, loadLanguage } from "../i18n";
 import { renderLetters } from "./letterHtml";
 import { printHtml } from "./printHtml";
 
@@ -8,7 +8,7 @@ export async function printLetters(users, { company, serverUrl }) {
   const letters = [];
   for (const user of users) {
     const language = await loadLanguage([user.preferredLanguage, company.defaultLanguage]);
-    dateFormats[language] ??= new Intl.DateTimeFormat(language, { dateStyle: "long" });
+    dateFormats[language] ??= new Intl.DateTimeFormat(getLocale(language), { dateStyle: "long" });
     letters.push({
       user,
       language,
