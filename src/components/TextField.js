@@ -1,4 +1,5 @@
 import { createContext, useContext } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { joinClasses } from "../helpers/classNames";
 import useColors from "../hooks/useColors";
@@ -20,6 +21,7 @@ export default function TextField({
   className,
   ...inputProps
 }) {
+  const { i18n } = useTranslation();
   const colors = useColors();
   const { Input } = useContext(TextInputContext);
   return (
@@ -38,6 +40,8 @@ export default function TextField({
             error ? "border-danger" : "border-border",
             icon ? "ps-11" : "ps-4",
             endControl ? "pe-12" : "pe-4",
+            // Unlike Text, TextInput does not mirror its alignment with the layout.
+            i18n.dir() === "rtl" && "text-right",
           )}
           {...inputProps}
         />

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { ADMIN_OVERVIEW, ADMIN_SECTIONS } from "../../constants/adminSections";
+import { END_BORDER } from "../../constants/borders";
 import { joinClasses } from "../../helpers/classNames";
 import AppText from "../AppText";
 import Icon from "../Icon";
@@ -48,7 +49,8 @@ export default function SectionNavigation({ currentScreen }) {
     <View
       role="navigation"
       aria-label={t("admin.title")}
-      className="w-56 border-e border-border bg-surface"
+      className="w-56 border-border bg-surface"
+      style={END_BORDER}
     >
       <ScrollView contentContainerClassName="gap-1 p-3">
         {[ADMIN_OVERVIEW, ...ADMIN_SECTIONS].map(renderSection)}

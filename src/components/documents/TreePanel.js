@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { END_BORDER } from "../../constants/borders";
 import useOpenFolder from "../../hooks/documents/useOpenFolder";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import FolderTree, { TreeRow } from "./FolderTree";
@@ -16,7 +17,8 @@ export default function TreePanel({ tree, folderId }) {
     <View
       role="navigation"
       aria-label={t("documents.sections.folders")}
-      className="w-80 border-e border-border bg-surface"
+      className="w-80 border-border bg-surface"
+      style={END_BORDER}
     >
       <FolderTree
         tree={tree}

@@ -1,4 +1,6 @@
 import { createContext, use } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import ImageViewing from "react-native-image-viewing";
 import { describeError } from "../../helpers/errorText";
 import { useLocalImageCopies } from "../../hooks/media/useMediaContent";
@@ -9,12 +11,18 @@ import ViewerHeader from "./ViewerHeader";
 // The library takes its header as a component type, which must stay the same to keep its state.
 const HeaderContext = createContext(null);
 
+// The library computes the index from a left-to-right scroll offset, so its list must not mirror.
+const HOST_STYLE = { position: "absolute", direction: "ltr" };
+
 function GalleryHeader() {
+  const { i18n } = useTranslation();
   const { error, ...headerProps } = use(HeaderContext);
   return (
     <>
-      <ViewerHeader {...headerProps} />
-      {error && <Notice tone="danger" message={describeError(error)} className="m-4" />}
+      <View style={{ direction: i18n.dir() }}>
+        <ViewerHeader {...headerProps} />
+        {error && <Notice tone="danger" message={describeError(error)} className="m-4" />}
+      </View>
       <ToastHost />
     </>
   );
@@ -32,15 +40,17 @@ export default function ImageGallery({
   const queries = useLocalImageCopies(files, index);
   return (
     <HeaderContext value={{ file: files[index], error: queries[index].error, subtitle, onClose }}>
-      <ImageViewing
-        visible
-        images={queries.map((query) => ({ uri: query.data }))}
-        keyExtractor={(source, imageIndex) => source.uri ?? String(imageIndex)}
-        imageIndex={initialIndex}
-        HeaderComponent={GalleryHeader}
-        onImageIndexChange={onIndexChange}
-        onRequestClose={onClose}
-      />
+      <View style={HOST_STYLE}>
+        <ImageViewing
+          visible
+          images={queries.map((query) => ({ uri: query.data }))}
+          keyExtractor={(source, imageIndex) => source.uri ?? String(imageIndex)}
+          imageIndex={initialIndex}
+          HeaderComponent={GalleryHeader}
+          onImageIndexChange={onIndexChange}
+          onRequestClose={onClose}
+        />
+      </View>
     </HeaderContext>
   );
 }

@@ -12,6 +12,11 @@ import ComposerInput, { moveCaret } from "./ComposerInput";
 import MentionPanel from "./MentionPanel";
 import PersonRow from "./PersonRow";
 
+const INPUT_STYLES = {
+  ltr: { writingDirection: "ltr", textAlign: "left" },
+  rtl: { writingDirection: "rtl", textAlign: "right" },
+};
+
 export const EMPTY_COMPOSER_VALUE = { text: "", mentions: [] };
 
 // A browser moves the focus to a pressed button, which closes a phone's keyboard.
@@ -108,7 +113,7 @@ export default function Composer({
           onChangeText={(nextText) => onChange({ ...value, text: nextText })}
           onSelectionChange={(event) => setCaretIndex(event.nativeEvent.selection.end)}
           onKeyCommand={runKeyCommand}
-          style={{ writingDirection: getTextDirection(text) ?? i18n.dir() }}
+          style={INPUT_STYLES[getTextDirection(text) ?? i18n.dir()]}
           className="max-h-36 min-h-11 flex-1 rounded-3xl bg-field px-4 py-2.5 font-regular text-[16px] text-content"
           {...inputProps}
         />

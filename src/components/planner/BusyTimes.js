@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { hasOverlap } from "../../../common/plannerPeriods";
+import { START_BORDER } from "../../constants/borders";
 import { formatDate } from "../../helpers/format";
 import { getMinuteOfDay, MINUTES_PER_DAY } from "../../helpers/planner/days";
 import { formatHourLabel, formatSlot } from "../../helpers/planner/text";
@@ -45,7 +46,7 @@ function Timeline({ day, bookings, period }) {
       </View>
       <View className="flex-row">
         {SCALE_HOURS.map((hour) => (
-          <View key={hour} className="flex-1 border-s border-border ps-1">
+          <View key={hour} className="flex-1 border-border ps-1" style={START_BORDER}>
             <GridText tone="muted">{formatHourLabel(hour)}</GridText>
           </View>
         ))}

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { START_BORDER } from "../../constants/borders";
 import { formatDate } from "../../helpers/format";
 import { layoutBlocks } from "../../helpers/planner/blockLayout";
 import { getHourSlot } from "../../helpers/planner/slots";
@@ -51,7 +52,7 @@ export default function DayColumn({ day, items, width, isToday, onPressSlot, onL
   }
 
   return (
-    <View className="flex-1 border-s border-border">
+    <View className="flex-1 border-border" style={START_BORDER}>
       {HOURS.map(renderSlot)}
       {blocks.map((block) => (
         <TimeBlock

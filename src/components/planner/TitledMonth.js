@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { END_BORDER } from "../../constants/borders";
 import { layoutBars } from "../../helpers/planner/barLayout";
 import { isSameMonth } from "../../helpers/planner/days";
 import { listItemsOnDays } from "../../helpers/planner/items";
@@ -27,7 +28,8 @@ function WeekRow({ calendar, days, items, maxLaneCount }) {
         day={day}
         itemCount={listItemsOnDays(items, day).length}
         isSelected={isSelected}
-        className="flex-1 border-e border-border bg-surface p-1"
+        className="flex-1 border-border bg-surface p-1"
+        style={END_BORDER}
         onPress={() => calendar.setParams({ day })}
       >
         <View className="flex-row items-center justify-between pe-1">

@@ -8,6 +8,7 @@ import EmptyState from "../../components/EmptyState";
 import Header from "../../components/Header";
 import NotificationBell from "../../components/notifications/NotificationBell";
 import Screen from "../../components/Screen";
+import { END_BORDER } from "../../constants/borders";
 import useLayout from "../../hooks/useLayout";
 
 /** Serves the routes Chats and Chat: the list or the chat, and both side by side when wide. */
@@ -38,7 +39,7 @@ export default function ChatsScreen({ navigation, route }) {
   return (
     <Screen title={title} hasHeader={false}>
       <View className="flex-1 flex-row">
-        <View className="w-[380px] border-e border-border">
+        <View className="w-[380px] border-border" style={END_BORDER}>
           <Header title={title} end={<NotificationBell />} />
           {list}
         </View>
