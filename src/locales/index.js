@@ -3,4 +3,12 @@ export const LOCALE_LOADERS = {
   ar: () => import("./ar.json"),
   de: () => import("./de.json"),
   en: () => import("./en"),
+  es: () => import("./es.json"),
+  fr: () => import("./fr.json"),
+  it: () => import("./it.json"),
+  pl: () => import("./pl.json"),
+  ro: () => import("./ro.json"),
+  tr: () => import("./tr.json"),
+  uk: () => import("./uk.json"),
+  vi: () => import("./vi.json"),
 };
