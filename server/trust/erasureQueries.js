@@ -2,6 +2,7 @@
 const ACCOUNT_TABLES = [
   "former_identities",
   "group_members",
+  "mail_codes",
   "notice_settings",
   "notifications",
   "post_opens",

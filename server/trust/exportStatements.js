@@ -19,11 +19,12 @@ export const EXPORT_STATEMENTS = {
     FROM users WHERE id = $1`,
   "account/former-names": "SELECT display_name, username FROM former_identities WHERE user_id = $1",
   "account/sessions": `
-    SELECT user_agent, keep_signed_in, created_at, last_used_at
+    SELECT device_name, user_agent, keep_signed_in, created_at, last_used_at
     FROM sessions WHERE user_id = $1 ORDER BY created_at`,
   "account/failed-sign-ins": `
     SELECT failure_count, last_failed_at, locked_until
     FROM login_failures JOIN users USING (username_key) WHERE id = $1`,
+  "account/mail-requests": "SELECT purpose, email, expires_at FROM mail_codes WHERE user_id = $1",
   "account/notifications": `
     SELECT kind, target_type, target_id, created_at, read_at,
            CASE WHEN can_see($1, source_type, source_id) THEN title END AS title

@@ -21,8 +21,8 @@ import { answerSurvey, createSurvey } from "../surveys/fixtures.js";
 import { createReport, readArchive } from "./fixtures.js";
 
 const EXPORT_PATH = "/me/export.zip";
-/** Tables that refer to users and hold only request ids or one-time codes. */
-const UNEXPORTED_TABLES = ["claimed_ids", "mail_codes"];
+/** Tables that refer to users and hold only request ids. */
+const UNEXPORTED_TABLES = ["claimed_ids"];
 
 const server = await startTestServer();
 const admin = await server.createUser({ role: "admin" });
