@@ -1,11 +1,6 @@
-import { strToU8, zipSync } from "fflate";
+import { createZip } from "../../../dev/files/zip.js";
 
 const SECTOR_BYTES = 512;
-
-export function createZip(textsByName) {
-  const entries = Object.entries(textsByName).map(([name, text]) => [name, strToU8(text)]);
-  return zipSync(Object.fromEntries(entries), { level: 0 });
-}
 
 /** The part of a .docx, .xlsx or .pptx package that declares its type. */
 export function createOpenXmlFile(mimeType) {

@@ -4,6 +4,7 @@ import fc from "fast-check";
 import sharp from "sharp";
 import { createFileForm } from "../../../dev/apiClient.js";
 import { createWordFile } from "../../../dev/files/word.js";
+import { createZip } from "../../../dev/files/zip.js";
 import { startTestServer } from "../../support/testServer.js";
 import {
   createImage,
@@ -15,12 +16,7 @@ import {
   uploadVideo,
 } from "./fixtures.js";
 import { createHeic } from "./heicFixture.js";
-import {
-  createCompoundFile,
-  createOpenDocumentFile,
-  createOpenXmlFile,
-  createZip,
-} from "./officeFixtures.js";
+import { createCompoundFile, createOpenDocumentFile, createOpenXmlFile } from "./officeFixtures.js";
 
 const DOCX_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.document";
 const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
@@ -39,7 +35,7 @@ const readImageMetadata = async (file, query) =>
   sharp(await downloadContent(file, query)).metadata();
 
 for (const [name, content, expectedType] of [
-  ["letter.docx", await createWordFile("Letter"), DOCX_TYPE],
+  ["letter.docx", createWordFile("Letter"), DOCX_TYPE],
   ["shifts.xlsx", createOpenXmlFile(XLSX_TYPE), XLSX_TYPE],
   ["talk.pptx", createOpenXmlFile(PPTX_TYPE), PPTX_TYPE],
   ["letter.odt", createOpenDocumentFile(ODT_TYPE), ODT_TYPE],

@@ -23,7 +23,7 @@ async function writeTemporaryFile(content) {
 
 for (const [name, content] of [
   ["rules.pdf", createPdf(SENTENCE)],
-  ["rules.docx", await createWordFile(SENTENCE)],
+  ["rules.docx", createWordFile(SENTENCE)],
   ["utf-8.txt", SENTENCE],
   ["latin-1.txt", Buffer.from(SENTENCE, "latin1")],
 ]) {
