@@ -10,7 +10,7 @@ import { applyImport, requireNoProblems } from "./staffList/applyImport.js";
 import { createTooLargeError } from "./staffList/errors.js";
 import { EXPORT_HEADER, generateExportBatches, TEMPLATE_HEADER } from "./staffList/exportRows.js";
 import { planImport } from "./staffList/planImport.js";
-import { readTableInWorker } from "./staffList/readTableInWorker.js";
+import { readTableIsolated } from "./staffList/readTableIsolated.js";
 import { addBulkCredentials } from "./temporaryPasswords.js";
 import { countUsers } from "./userQueries.js";
 
@@ -37,7 +37,7 @@ export function registerStaffListRoutes(app, services) {
   app.post("/users/import", requireAdmin, async (request, response) => {
     const bytes = await receiveFile(request, response);
     const options = parseInput(importOptionsSchema, { ...request.body, ...request.query });
-    const table = await readTableInWorker(bytes, options);
+    const table = await readTableIsolated(bytes, options);
     const { result: preview } = await planImport(database, table, request.user.id);
     if (!options.apply) return response.json(preview);
 

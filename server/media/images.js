@@ -29,7 +29,7 @@ function checkPixelCount({ width, height }) {
 }
 
 async function convertHeic(imagePath) {
-  const dimensions = await runTask("convertHeic", [imagePath]);
+  const dimensions = await runTask("convertHeic", imagePath);
   checkPixelCount(dimensions);
   return { mimeType: "image/jpeg", ...dimensions };
 }

@@ -21,7 +21,7 @@ async function processImage({ filePath, directory }, mimeType) {
 }
 
 async function processVideo({ filePath, posterPath, directory }) {
-  const video = await runTask("probeVideo", [filePath]);
+  const video = await runTask("probeVideo", filePath);
   if (!posterPath) return video;
   if ((await detectMediaType(posterPath, ""))?.kind !== "image") throw createTypeError();
   await writeThumbnails(posterPath, directory);
