@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { defineErrors } from "./errors.js";
+import { replaceReservedCharacters } from "./fileNames.js";
 import { hasRole, personSchema } from "./people.js";
 import { DAY_MS, getDurationMs, normalizePeriod } from "./plannerPeriods.js";
 import {
@@ -15,7 +16,6 @@ export const MAX_RESOURCE_CAPACITY = 100_000;
 export const EVENT_ANSWERS = ["going", "maybe", "notGoing"];
 const BOOKING_STATES = ["active", "cancelled"];
 const MAX_FILE_NAME_CHARACTERS = 60;
-const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|\p{Cc}]/gu;
 
 export const PLANNER_ERRORS = defineErrors({
   booking_conflict: [409, "Resource already booked for this time"],
@@ -31,7 +31,7 @@ export function canManageBooking(user, booking) {
 }
 
 export function getCalendarFileName({ title }) {
-  const characters = [...title.replace(UNSAFE_FILE_NAME_CHARACTERS, "_")];
+  const characters = [...replaceReservedCharacters(title)];
   return `${characters.slice(0, MAX_FILE_NAME_CHARACTERS).join("")}.ics`;
 }
 

@@ -1,9 +1,5 @@
-import {
-  EXPORT_BATCH_SIZE,
-  formatAnswerCell,
-  formatLocalTimeSql,
-  readBatches,
-} from "../questions/answerExport.js";
+import { EXPORT_BATCH_SIZE, readBatches } from "../lib/downloads.js";
+import { formatAnswerCell, formatLocalTimeSql } from "../questions/answerExport.js";
 import { listUsedVersions } from "./queries.js";
 
 /**

@@ -1,13 +1,13 @@
-import { pipeline } from "node:stream/promises";
 import Papa from "papaparse";
+import { replaceReservedCharacters } from "../../common/fileNames.js";
 import { getBaseLanguage } from "../../common/languages.js";
+import { streamDownload } from "./downloads.js";
 
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 // Text that a spreadsheet converts to a number or a date, such as "00417", "1-2" or "3e5".
 const NUMERIC_TEXT = /^\d[\d\s.,:/%-]*(e\d+)?$/i;
 // Conversions that keep the value: a short integer, and an ISO date with an optional time.
 const LOSSLESS_NUMERIC_TEXT = /^(0|[1-9]\d{0,10}|\d{4}-\d\d-\d\d( \d\d:\d\d(:\d\d)?)?)$/;
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|\p{Cc}]/gu;
 
 function usesDecimalComma(language) {
   return new Intl.NumberFormat(getBaseLanguage(language)).format(0.5).includes(",");
@@ -45,13 +45,6 @@ export async function sendCsv(response, { fileName, language, header, rowBatches
     }
   }
 
-  response
-    .attachment(fileName.replace(RESERVED_FILE_NAME_CHARACTERS, "_"))
-    .type("text/csv; charset=utf-8");
-  try {
-    await pipeline(generateChunks, response);
-  } catch (error) {
-    // A download that the client cancels is not a server error.
-    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-  }
+  response.attachment(replaceReservedCharacters(fileName)).type("text/csv; charset=utf-8");
+  await streamDownload(response, generateChunks());
 }

@@ -2,8 +2,6 @@ import * as z from "zod/mini";
 import { languageSchema, parseInput } from "../../common/validation.js";
 import { sendCsv } from "../lib/csv.js";
 
-export const EXPORT_BATCH_SIZE = 500;
-
 const exportQuerySchema = z.object({ language: z.optional(languageSchema) });
 
 /** The SQL expression that formats the timestamp `column` in the company's time zone. */
@@ -16,18 +14,6 @@ export function formatAnswerCell(question, answers) {
   const answer = answers[question.id] ?? "";
   if (!Array.isArray(answer)) return answer;
   return answer.map((item) => (question.kind === "photo" ? `/media/${item}` : item)).join("\n");
-}
-
-/**
- * Yields the results of `fetchBatch(lastRow)` until one is shorter than EXPORT_BATCH_SIZE. Unlike a
- * cursor, this holds no database connection while a slow client reads.
- */
-export async function* readBatches(fetchBatch) {
-  let rows = [];
-  do {
-    rows = await fetchBatch(rows.at(-1));
-    yield rows;
-  } while (rows.length === EXPORT_BATCH_SIZE);
 }
 
 /** Streams `{ header, rowBatches }` as `title`.csv, for `?language=` or else the user's language. */

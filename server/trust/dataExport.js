@@ -1,10 +1,10 @@
 import { mkdir, open, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 import { makeZip } from "client-zip";
 import PQueue from "p-queue";
 import { EXPORT_FILE_NAME } from "../../common/trust.js";
+import { streamDownload } from "../lib/downloads.js";
 import { ORIGINAL_FILE_NAME } from "../media/storage.js";
 import { EXPORT_STATEMENTS } from "./exportStatements.js";
 
@@ -77,11 +77,6 @@ export function sendDataExport(response, { database, storage, userId }) {
       ),
     );
     response.attachment(EXPORT_FILE_NAME);
-    try {
-      await pipeline(Readable.fromWeb(makeZip(openEntries(entries))), response);
-    } catch (error) {
-      // A download that the client cancels is not a server error.
-      if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-    }
+    await streamDownload(response, Readable.fromWeb(makeZip(openEntries(entries))));
   });
 }

@@ -1,7 +1,6 @@
+import { EXPORT_BATCH_SIZE, readBatches } from "../../lib/downloads.js";
 import { listUsers } from "../userQueries.js";
 import { joinGroupNames } from "./cells.js";
-
-const BATCH_SIZE = 1000;
 
 export const TEMPLATE_HEADER = ["Username", "Display name", "Groups", "Role", "Language", "E-mail"];
 /** An import ignores the two added columns. */
@@ -21,10 +20,9 @@ function toExportRow(user) {
 }
 
 export async function* generateExportBatches(database, filter) {
-  let users = [];
-  do {
-    const after = [users.at(-1)?.displayName, users.at(-1)?.id];
-    users = await listUsers(database, filter, { after, fetchCount: BATCH_SIZE });
-    yield users.map(toExportRow);
-  } while (users.length === BATCH_SIZE);
+  function fetchBatch(lastUser) {
+    const after = [lastUser?.displayName, lastUser?.id];
+    return listUsers(database, filter, { after, fetchCount: EXPORT_BATCH_SIZE });
+  }
+  for await (const users of readBatches(fetchBatch)) yield users.map(toExportRow);
 }
