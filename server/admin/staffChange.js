@@ -1,8 +1,7 @@
 import { ApiError, ERRORS } from "../../common/errors.js";
+import { acquireAdvisoryLock, LOCK_IDS } from "../lib/advisoryLocks.js";
 import { createOnce } from "../lib/idempotency.js";
 import { recordAuditEntry } from "./audit.js";
-
-const STAFF_LOCK_ID = 7_004;
 
 /**
  * Serialises changes to users and groups, so that checks such as "one admin remains" hold under
@@ -10,7 +9,7 @@ const STAFF_LOCK_ID = 7_004;
  * `{ transaction, realtime, actorId, recordAction(entry) }`.
  */
 async function beginStaffChange(transaction, realtime, actorId) {
-  await transaction.queryRow("SELECT pg_advisory_xact_lock($1)", [STAFF_LOCK_ID]);
+  await acquireAdvisoryLock(transaction, LOCK_IDS.staff);
   // The actor may have lost the role while the request hashed passwords or waited for the lock.
   const actor = await transaction.queryRow(
     "SELECT FROM users WHERE id = $1 AND role = 'admin' AND deactivated_at IS NULL",

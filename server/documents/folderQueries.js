@@ -1,4 +1,4 @@
-const FOLDER_TREE_LOCK_ID = 8_001;
+import { acquireAdvisoryLock, LOCK_IDS } from "../lib/advisoryLocks.js";
 
 // `group_names` is NULL when the audience includes Everyone, and so restricts nothing.
 const FOLDER_COLUMNS = `
@@ -9,12 +9,12 @@ const FOLDER_COLUMNS = `
 
 /** Serialises changes of the tree, so that concurrent moves cannot form a cycle. */
 export async function lockTreeExclusive(transaction) {
-  await transaction.queryRow("SELECT pg_advisory_xact_lock($1)", [FOLDER_TREE_LOCK_ID]);
+  await acquireAdvisoryLock(transaction, LOCK_IDS.folderTree);
 }
 
 /** Blocks changes of the tree, so that no document enters a folder that is being deleted. */
 export async function lockTreeShared(transaction) {
-  await transaction.queryRow("SELECT pg_advisory_xact_lock_shared($1)", [FOLDER_TREE_LOCK_ID]);
+  await acquireAdvisoryLock(transaction, LOCK_IDS.folderTree, { isShared: true });
 }
 
 /** With `isDeleted`, lists the bin without the subfolders that were deleted with their parent. */

@@ -1,7 +1,7 @@
 import PgBoss from "pg-boss";
+import { acquireAdvisoryLock, LOCK_IDS } from "./advisoryLocks.js";
 import { maintainJobLeases } from "./jobLeases.js";
 
-const QUEUE_SETUP_LOCK_ID = 7_001;
 const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 2, retryBackoff: true };
 
 const queueQueryErrors = new WeakSet();
@@ -71,7 +71,7 @@ export function createJobs(database, logger) {
   async function start() {
     // Concurrent createQueue calls deadlock, so processes take turns.
     await database.runTransaction(async (transaction) => {
-      await transaction.queryRow("SELECT pg_advisory_xact_lock($1)", [QUEUE_SETUP_LOCK_ID]);
+      await acquireAdvisoryLock(transaction, LOCK_IDS.jobQueueSetup);
       await boss.start();
       for (const [name, { cron, timeoutSeconds }] of definitions) {
         await boss.createQueue(name, { ...RETRY_OPTIONS, expireInSeconds: timeoutSeconds });

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
+import { LOCK_IDS } from "./advisoryLocks.js";
 import { StartupError } from "./errors.js";
 import { startInterval } from "./interval.js";
 
-const LOCK_ID = 7_002;
 // Long enough for PostgreSQL to notice that the previous process has exited.
 const LOCK_TIMEOUT_MS = 3000;
 const RECONNECT_DELAY_MS = 1000;
@@ -24,7 +24,7 @@ async function connectAndLock({ databaseUrl, redisUrl }) {
     // Releases the lock of a host that lost power within a minute instead of two hours.
     await client.query("SET tcp_keepalives_idle = 10; SET tcp_keepalives_interval = 5");
     const lockFunction = redisUrl ? "pg_advisory_lock_shared" : "pg_advisory_lock";
-    await client.query(`SELECT ${lockFunction}($1)`, [LOCK_ID]);
+    await client.query(`SELECT ${lockFunction}($1)`, [LOCK_IDS.serverProcess]);
     return client;
   } catch (error) {
     await client.end();
@@ -75,7 +75,7 @@ async function listLockHolderPids(database) {
     `SELECT pid FROM pg_locks
      WHERE locktype = 'advisory' AND objid = $1 AND granted
        AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
-    [LOCK_ID],
+    [LOCK_IDS.serverProcess],
   );
   return rows.map((row) => row.pid);
 }
