@@ -1,6 +1,7 @@
 import { CHAT_ERRORS, messageInputSchema } from "../../common/chats.js";
 import { ApiError, ERRORS } from "../../common/errors.js";
 import { createFieldError, parseInput } from "../../common/validation.js";
+import { UNIQUE_VIOLATION } from "../lib/errors.js";
 import { setHeldMedia } from "../media/holders.js";
 import { detectLanguage } from "../translation/detectLanguage.js";
 import { createBatchQueue } from "./batchQueue.js";
@@ -9,7 +10,6 @@ import { findMessage, findStoredMessage, insertMessages } from "./messageQueries
 import { getChatRoom } from "./rooms.js";
 
 const MAX_BATCH_SIZE = 200;
-const UNIQUE_VIOLATION = "23505";
 // SQLSTATE classes 22 and 23: data exception, integrity constraint violation.
 const INPUT_ERROR_CODE = /^2[23]/;
 

@@ -1,10 +1,9 @@
 import { ApiError, ERRORS } from "../../common/errors.js";
 import { FORM_ERRORS } from "../../common/forms.js";
-import { getMediaKind } from "../../common/media.js";
 import { createAnswersInputSchema, getPhotoIds } from "../../common/questions.js";
 import { createFieldError, parseInput } from "../../common/validation.js";
 import { requireFound } from "../lib/errors.js";
-import { setHeldMedia } from "../media/holders.js";
+import { requireImages, setHeldMedia } from "../media/holders.js";
 import { notifyUsers } from "../notifications/notify.js";
 import { detectLanguage } from "../translation/detectLanguage.js";
 import { findEntry, insertEntry, updateEntryState } from "./entryQueries.js";
@@ -27,10 +26,7 @@ async function attachPhotos(transaction, { id, userId, answers }, fields) {
     if (field.kind !== "photo" || !answers[field.id]) continue;
     const path = `answers.${field.id}`;
     mediaIds.push(...answers[field.id]);
-    const files = await setHeldMedia(transaction, { holder, mediaIds, userId, path });
-    if (!files.every((file) => getMediaKind(file) === "image")) {
-      throw createFieldError(path, { code: "image_required", message: "Choose a picture" });
-    }
+    requireImages(await setHeldMedia(transaction, { holder, mediaIds, userId, path }), path);
   }
 }
 

@@ -37,17 +37,6 @@ export async function requireGroups(database, groupIds, path = "audienceGroupIds
   if (count !== groupIds.length) throw createFieldError(path);
 }
 
-/** Counts the active users in any of `groupIds`. */
-export async function countAudience(database, groupIds) {
-  const { count } = await database.queryRow(
-    `SELECT count(*) FROM users
-     WHERE deactivated_at IS NULL
-       AND id IN (SELECT user_id FROM group_members WHERE group_id = ANY($1))`,
-    [groupIds],
-  );
-  return count;
-}
-
 export async function findEveryoneGroupId(database) {
   return (await database.queryRow("SELECT id FROM groups WHERE is_everyone")).id;
 }

@@ -1,5 +1,6 @@
 import { ApiError, ERRORS } from "../../common/errors.js";
 
+export const UNIQUE_VIOLATION = "23505";
 // SQLSTATE class 22 is "data exception", such as a NUL character or a timestamp out of range.
 const INVALID_DATA_CODE = /^22[0-9A-Z]{3}$/;
 // "Program limit exceeded", such as a name whose bytes do not fit into an index entry.

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ApiError, ERRORS } from "../../common/errors.js";
-
-const UNIQUE_VIOLATION = "23505";
+import { UNIQUE_VIOLATION } from "./errors.js";
 
 /** Ids that the database generated, such as that of a document's first version, have no claim. */
 function translateKeyConflict(error) {

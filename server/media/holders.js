@@ -1,3 +1,4 @@
+import { getMediaKind } from "../../common/media.js";
 import { createFieldError } from "../../common/validation.js";
 
 /**
@@ -45,8 +46,11 @@ export async function releaseHeldMedia(transaction, { type, ids, keptIds = [] })
 /** Like `setHeldMedia`, for a holder of one optional image, such as a profile photo. */
 export async function setHeldImage(transaction, { holder, mediaId, userId, path }) {
   const mediaIds = mediaId ? [mediaId] : [];
-  const [file] = await setHeldMedia(transaction, { holder, mediaIds, userId, path });
-  if (file && !file.mimeType.startsWith("image/")) {
-    throw createFieldError(path, { code: "image_required", message: "Choose a picture" });
-  }
+  requireImages(await setHeldMedia(transaction, { holder, mediaIds, userId, path }), path);
+}
+
+/** Throws a 400 for the field at `path` unless each of `files` is an image. */
+export function requireImages(files, path) {
+  if (files.every((file) => getMediaKind(file) === "image")) return;
+  throw createFieldError(path, { code: "image_required", message: "Choose a picture" });
 }

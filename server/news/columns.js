@@ -1,10 +1,5 @@
 // These fragments expect the viewer's id in $1 and the post under the alias "post".
 
-/** The people of the uuid[] `column`, as a JSON array in that order. */
-export const selectPeople = (column) => `
-  (SELECT coalesce(json_agg(person_json(users) ORDER BY array_position(${column}, users.id)), '[]')
-   FROM users WHERE users.id = ANY(${column}))`;
-
 // A scalar subquery stays one index probe, whereas EXISTS may hash all of the viewer's rows.
 export const hasViewerRow = (table) =>
   `((SELECT true FROM ${table} WHERE post_id = post.id AND user_id = $1) IS NOT NULL)`;

@@ -1,4 +1,4 @@
-import { selectPeople } from "./columns.js";
+import { selectPeople } from "../people/columns.js";
 
 const COMMENT_COLUMNS = `
   comment.id, comment.post_id, comment.author_id, comment.text, comment.language,

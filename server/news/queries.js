@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from "../../common/validation.js";
-import { CAN_EDIT, hasViewerRow, selectPeople, SUMMARY_COLUMNS } from "./columns.js";
+import { selectPeople } from "../people/columns.js";
+import { CAN_EDIT, hasViewerRow, SUMMARY_COLUMNS } from "./columns.js";
 
 export function findPost(database, userId, postId) {
   return database.queryRow(

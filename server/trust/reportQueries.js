@@ -1,4 +1,4 @@
-import { selectPeople } from "../news/columns.js";
+import { selectPeople } from "../people/columns.js";
 
 const TARGET = "json_build_object('type', target_type, 'id', target_id) AS target";
 
