@@ -1,3 +1,5 @@
+import { foldText } from "./text.js";
+
 // Up to three words, so that the picker stays open across the spaces of a full name.
 const MENTION_BEFORE_CARET = /(?:^|[\s(])@((?:[^\s@]{1,40}(?: [^\s@]{0,40}){0,2})?)$/;
 
@@ -9,13 +11,7 @@ export function findMentionSearch(text, caretIndex) {
   return match && { start: caretIndex - match[1].length - 1, search: match[1] };
 }
 
-function splitFoldedWords(text) {
-  return text
-    .normalize("NFD")
-    .replace(/\p{M}/gu, "")
-    .toLowerCase()
-    .split(/[\s-]+/);
-}
+const splitFoldedWords = (text) => foldText(text).split(/[\s-]+/);
 
 /** Whether each word of `search` starts a word of `name`, ignoring letter case and accents. */
 export function matchesNameSearch(name, search) {

@@ -14,3 +14,28 @@ export function getTextDirection(text) {
   if (!letter) return null;
   return RIGHT_TO_LEFT_LETTER.test(letter) ? "rtl" : "ltr";
 }
+
+const MARK_OR_TATWEEL = /[\p{M}\u0640]/gu;
+// Letters that Unicode does not decompose, as PostgreSQL's unaccent replaces them.
+const LETTER_REPLACEMENTS = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  þ: "th",
+  ð: "d",
+  đ: "d",
+  ħ: "h",
+  ı: "i",
+  ł: "l",
+  ø: "o",
+};
+const REPLACED_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
+
+/** Removes letter case and accents, like the SQL function `search_words`. */
+export function foldText(text) {
+  return text
+    .normalize("NFKD")
+    .replace(MARK_OR_TATWEEL, "")
+    .toLowerCase()
+    .replace(REPLACED_LETTER, (letter) => LETTER_REPLACEMENTS[letter]);
+}

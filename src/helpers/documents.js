@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { BIN_RETENTION_DAYS } from "../../common/documents";
 import { setExtension } from "../../common/mediaTypes";
-import { foldText } from "../../common/search";
+import { foldText } from "../../common/text";
 import { i18n } from "../libs/i18n";
 
 /** The document's file under the document's title, so that a download follows a rename. */

@@ -1,3 +1,5 @@
+import { foldText } from "../../../common/text.js";
+
 // Zero-width space, direction marks, byte-order mark and soft hyphen. Joiners belong to the text.
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF\u00AD]/g;
 const QUOTED_NAME = /"((?:[^"]|"")*)"/;
@@ -10,10 +12,7 @@ export function normalizeCell(text) {
 
 /** Reduces a header or keyword to lower-case letters and digits without accents. */
 export function foldKeyword(text) {
-  return text
-    .normalize("NFKD")
-    .replace(/[^\p{L}\p{N}]/gu, "")
-    .toLowerCase();
+  return foldText(text).replace(/[^\p{L}\p{N}]/gu, "");
 }
 
 /** Joins group names for one cell, so that `splitGroupNames` returns them again. */
