@@ -1,5 +1,5 @@
 /**
- * Returns `enqueue(item)`, which resolves to the item's result. Items that arrive while a batch is
+ * Returns `enqueueItem(item)`, which resolves to the item's result. Items that arrive while a batch is
  * running form the next one, so an idle queue adds no delay. Batches run one at a time, in order.
  * `processBatch(items)` resolves to one result for each item.
  */
@@ -20,7 +20,7 @@ export function createBatchQueue(processBatch, maxBatchSize) {
     isDraining = false;
   }
 
-  return function enqueue(item) {
+  return function enqueueItem(item) {
     // setImmediate lets the other packets of this event loop iteration join the first batch.
     if (!isDraining) setImmediate(drainQueue);
     isDraining = true;

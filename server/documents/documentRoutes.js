@@ -12,7 +12,7 @@ import { createOnce } from "../lib/idempotency.js";
 import { buildPage, parsePage } from "../lib/paging.js";
 import { INDEX_FILE_JOB } from "../search/fileIndex.js";
 import { moveDocumentToBin, purgeDocuments, restoreDocument } from "./binQueries.js";
-import { createChangeAnnouncer } from "./changeEvents.js";
+import { createChangeEmitter } from "./changeEvents.js";
 import {
   addVersion,
   changeDocument,
@@ -37,14 +37,14 @@ function getListOrder({ state, sort, folderId }) {
 
 export function registerDocumentRoutes(app, { database, jobs, realtime }) {
   const requireEditor = requireRole("editor");
-  const announceChange = createChangeAnnouncer(realtime, ["documents", "files"]);
-  const announceTreeChange = createChangeAnnouncer(realtime, ["documents", "folders"]);
+  const emitChange = createChangeEmitter(realtime, ["documents", "files"]);
+  const emitTreeChange = createChangeEmitter(realtime, ["documents", "folders"]);
 
   /** Runs `write(transaction, document)` on the locked document that `request` names. */
   function writeDocument({ user, params }, options, write) {
     return database.runTransaction(async (transaction) => {
       const document = await requireWritableDocument(transaction, user.id, params.id, options);
-      await announceChange(transaction, document.folderId);
+      await emitChange(transaction, document.folderId);
       await write(transaction, document);
     });
   }
@@ -80,7 +80,7 @@ export function registerDocumentRoutes(app, { database, jobs, realtime }) {
     const documentId = await createOnce(database, claim, async (transaction, id) => {
       await createDocument(transaction, userId, { ...input, id });
       await enqueueIndexing(transaction, input.mediaId);
-      await announceChange(transaction, input.folderId);
+      await emitChange(transaction, input.folderId);
     });
     response.status(201).json(requireFound(await findDocument(database, userId, documentId)));
   });
@@ -90,7 +90,7 @@ export function registerDocumentRoutes(app, { database, jobs, realtime }) {
     await writeDocument(request, {}, async (transaction, document) => {
       await changeDocument(transaction, request.user.id, document, changes);
       if (changes.mediaId) await enqueueIndexing(transaction, changes.mediaId);
-      if (changes.folderId) await announceChange(transaction, changes.folderId);
+      if (changes.folderId) await emitChange(transaction, changes.folderId);
     });
     response.json(await requireDocument(request));
   });
@@ -107,7 +107,7 @@ export function registerDocumentRoutes(app, { database, jobs, realtime }) {
   app.post("/documents/:id/restore", requireEditor, async (request, response) => {
     await writeDocument(request, { includesBin: true }, async (transaction, document) => {
       await restoreDocument(transaction, document);
-      await announceTreeChange(transaction, document.folderId);
+      await emitTreeChange(transaction, document.folderId);
     });
     response.json(await requireDocument(request));
   });
@@ -127,7 +127,7 @@ export function registerDocumentRoutes(app, { database, jobs, realtime }) {
       const document = await requireWritableDocument(transaction, userId, request.params.id);
       await addVersion(transaction, userId, document, { ...input, id });
       await enqueueIndexing(transaction, input.mediaId);
-      await announceChange(transaction, document.folderId);
+      await emitChange(transaction, document.folderId);
     });
     const document = await requireDocument(request);
     response.status(201).json(requireFound(await findVersion(database, document.id, versionId)));

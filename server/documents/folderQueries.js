@@ -50,7 +50,7 @@ export function findFolder(database, userId, folderId, { includesBin = false } =
 }
 
 /** Skips the visibility check, because an editor's change can remove them from the audience. */
-export function readChangedFolder(transaction, folderId) {
+export function findChangedFolder(transaction, folderId) {
   return transaction.queryRow(`SELECT ${FOLDER_COLUMNS}, path_ids FROM folders WHERE id = $1`, [
     folderId,
   ]);
@@ -115,7 +115,7 @@ export async function hasUnreadableSubfolder(database, userId, folderId) {
 /** Counts the active users who could read a folder at `newPathIds` but not at `oldPathIds`. */
 export async function countNewReaders(database, { oldPathIds, newPathIds }) {
   const { count } = await database.queryRow(
-    `WITH admissions AS (
+    `WITH folder_grants AS (
        SELECT user_id, folders.id AS folder_id
        FROM folders JOIN group_members ON group_id = ANY(audience_group_ids)
        WHERE folders.id = ANY($1::uuid[] || $2::uuid[])
@@ -123,7 +123,7 @@ export async function countNewReaders(database, { oldPathIds, newPathIds }) {
        SELECT created_by, id FROM folders WHERE id = ANY($1::uuid[] || $2::uuid[]))
      SELECT count(*) FROM users
      WHERE deactivated_at IS NULL
-       AND id IN (SELECT user_id FROM admissions GROUP BY user_id
+       AND id IN (SELECT user_id FROM folder_grants GROUP BY user_id
                   HAVING array_agg(folder_id) @> $2 AND NOT array_agg(folder_id) @> $1)`,
     [oldPathIds, newPathIds],
   );

@@ -7,14 +7,14 @@ import { requireFound } from "../lib/errors.js";
 import { createOnce } from "../lib/idempotency.js";
 import { parsePage } from "../lib/paging.js";
 import { moveFolderToBin, restoreFolder } from "./binQueries.js";
-import { createChangeAnnouncer } from "./changeEvents.js";
+import { createChangeEmitter } from "./changeEvents.js";
 import { listFolderContents } from "./folderContents.js";
 import {
   findFolder,
   hasUnreadableSubfolder,
   listFolders,
   lockTreeExclusive,
-  readChangedFolder,
+  findChangedFolder,
 } from "./folderQueries.js";
 import { changeFolder, createFolder, requireWritableFolder } from "./folders.js";
 import { buildSortedPage, listQuerySchema, requireListAccess } from "./lists.js";
@@ -23,14 +23,14 @@ const FOLDER_SORT_KEY = [z.string(), idSchema];
 
 export function registerFolderRoutes(app, { database, realtime }) {
   const requireEditor = requireRole("editor");
-  const announceChange = createChangeAnnouncer(realtime, ["documents"]);
+  const emitChange = createChangeEmitter(realtime, ["documents"]);
 
   /** Runs `write(transaction, folder)` on the folder that `request` names, with the tree locked. */
   function writeFolder({ user, params }, options, write) {
     return database.runTransaction(async (transaction) => {
       await lockTreeExclusive(transaction);
       const folder = await requireWritableFolder(transaction, user.id, params.id, options);
-      await announceChange(transaction, folder.id);
+      await emitChange(transaction, folder.id);
       return write(transaction, folder);
     });
   }
@@ -65,7 +65,7 @@ export function registerFolderRoutes(app, { database, realtime }) {
     const folderId = await createOnce(database, claim, async (transaction, id) => {
       await lockTreeExclusive(transaction);
       await createFolder(transaction, userId, { ...input, id });
-      await announceChange(transaction, id);
+      await emitChange(transaction, id);
     });
     response.status(201).json(requireFound(await findFolder(database, userId, folderId)));
   });
@@ -74,9 +74,9 @@ export function registerFolderRoutes(app, { database, realtime }) {
     const changes = parseInput(folderChangesSchema, request.body);
     const changedFolder = await writeFolder(request, {}, async (transaction, folder) => {
       await changeFolder(transaction, request.user.id, folder, changes);
-      // The change may have added readers, whom the first announcement does not reach.
-      await announceChange(transaction, folder.id);
-      return readChangedFolder(transaction, folder.id);
+      // The change may have added readers, whom the first event does not reach.
+      await emitChange(transaction, folder.id);
+      return findChangedFolder(transaction, folder.id);
     });
     response.json(changedFolder);
   });
@@ -95,7 +95,7 @@ export function registerFolderRoutes(app, { database, realtime }) {
     const options = { includesBin: true };
     const restoredFolder = await writeFolder(request, options, async (transaction, folder) => {
       await restoreFolder(transaction, folder);
-      return readChangedFolder(transaction, folder.id);
+      return findChangedFolder(transaction, folder.id);
     });
     response.json(restoredFolder);
   });

@@ -41,15 +41,15 @@ export async function submitEntry(transaction, realtime, { id, user, formId, for
   if (form.state === "closed") throw new ApiError(FORM_ERRORS.form_closed);
   if (!form.canSubmit) throw new ApiError(ERRORS.forbidden);
   const version = formVersion ?? form.version;
-  const wording = await findFormVersion(transaction, formId, version);
-  if (!wording) throw createFieldError("formVersion");
+  const storedVersion = await findFormVersion(transaction, formId, version);
+  if (!storedVersion) throw createFieldError("formVersion");
 
-  const { answers } = parseInput(createAnswersInputSchema(wording.fields), body);
-  const photoIds = [...new Set(getPhotoIds(wording.fields, answers))];
-  const language = detectAnswerLanguage(wording.fields, answers, user);
+  const { answers } = parseInput(createAnswersInputSchema(storedVersion.fields), body);
+  const photoIds = [...new Set(getPhotoIds(storedVersion.fields, answers))];
+  const language = detectAnswerLanguage(storedVersion.fields, answers, user);
   const entry = { id, formId, formVersion: version, userId, answers, language, photoIds };
   await insertEntry(transaction, entry);
-  await attachPhotos(transaction, entry, wording.fields);
+  await attachPhotos(transaction, entry, storedVersion.fields);
   await notifyUsers(transaction, realtime, {
     userIds: [form.ownerId],
     kind: "formEntrySubmitted",

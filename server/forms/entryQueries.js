@@ -2,14 +2,14 @@ import { ENTRY_STATES } from "../../common/forms.js";
 
 // Selects from a CTE named `entry`. $1 is the viewer's id.
 const ENTRY_SELECT = `
-  SELECT entry.id, entry.form_id, form_version, wording.title AS form_title, wording.fields,
+  SELECT entry.id, entry.form_id, form_version, snapshot.title AS form_title, snapshot.fields,
          form.language AS form_language, user_id, person_json(sender) AS "user", answers,
          media_list_json(photo_ids) AS photos, entry.language, entry.state, reply,
          reply_language, person_json(handler) AS handled_by, handled_at, entry.created_at,
          form.owner_id = $1 AS can_handle
   FROM entry
   JOIN forms form ON form.id = entry.form_id
-  JOIN form_versions wording ON (wording.form_id, wording.version) = (entry.form_id, form_version)
+  JOIN form_versions snapshot ON (snapshot.form_id, snapshot.version) = (entry.form_id, form_version)
   JOIN users sender ON sender.id = user_id
   LEFT JOIN users handler ON handler.id = handler_id
   ORDER BY entry.created_at DESC, entry.id DESC`;

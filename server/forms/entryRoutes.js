@@ -25,7 +25,7 @@ async function readEntryPage(database, userId, query) {
   return buildPage(entries, page, (entry) => [entry.createdAt, entry.id]);
 }
 
-export function registerFormEntries(app, { database, realtime }) {
+export function registerEntryRoutes(app, { database, realtime }) {
   app.get("/form-entries", async ({ query, user }, response) => {
     response.json(await readEntryPage(database, user.id, query));
   });

@@ -5,7 +5,7 @@ import { requireRole } from "../lib/access.js";
 import { requireFound } from "../lib/errors.js";
 import { createOnce } from "../lib/idempotency.js";
 import { buildPage, parsePage } from "../lib/paging.js";
-import { registerFormEntries } from "./entryRoutes.js";
+import { registerEntryRoutes } from "./entryRoutes.js";
 import { changeForm, createForm, removeForm } from "./lifecycle.js";
 import { findForm, listForms } from "./queries.js";
 
@@ -44,5 +44,5 @@ export function registerForms(app, { database, realtime }) {
     response.sendStatus(204);
   });
 
-  registerFormEntries(app, { database, realtime });
+  registerEntryRoutes(app, { database, realtime });
 }

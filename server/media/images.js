@@ -24,13 +24,13 @@ const OUTPUTS_BY_MIME_TYPE = {
 // libvips caches by path, which holds memory and returns stale pixels for a replaced file.
 sharp.cache(false);
 
-function checkPixelCount({ width, height }) {
+function requireAllowedPixelCount({ width, height }) {
   if (width * height > MAX_IMAGE_PIXELS) throw new ApiError(MEDIA_ERRORS.image_too_large);
 }
 
 async function convertHeic(imagePath) {
   const dimensions = await runTask("convertHeic", imagePath);
-  checkPixelCount(dimensions);
+  requireAllowedPixelCount(dimensions);
   return { mimeType: "image/jpeg", ...dimensions };
 }
 
@@ -41,7 +41,7 @@ async function convertHeic(imagePath) {
 export async function normalizeImage(imagePath, mimeType) {
   if (mimeType === "image/heic") return convertHeic(imagePath);
   const metadata = await sharp(imagePath, { ...INPUT_OPTIONS, limitInputPixels: false }).metadata();
-  checkPixelCount(metadata);
+  requireAllowedPixelCount(metadata);
 
   const output = OUTPUTS_BY_MIME_TYPE[mimeType];
   const hasMetadata = metadata.exif || metadata.xmp || metadata.iptc || metadata.comments;

@@ -39,7 +39,7 @@ function recordChannelAction(transaction, user, action, { id, name }) {
   return recordAuditEntry(transaction, { actorId: user.id, action, target });
 }
 
-export function registerChannels(app, { database, realtime }) {
+export function registerChannelRoutes(app, { database, realtime }) {
   async function saveChannel(transaction, storedChannel, changes) {
     const channel = { ...storedChannel, ...changes };
     const addedEditorIds = channel.editorIds.filter((id) => !storedChannel.editorIds.includes(id));

@@ -16,7 +16,7 @@ async function requireComment(database, { user, params }, commentId = params.com
   return requireFound(await findComment(database, user.id, { postId: params.id, commentId }));
 }
 
-export function registerComments(app, { database, realtime }) {
+export function registerCommentRoutes(app, { database, realtime }) {
   app.get("/news/:id/comments", async (request, response) => {
     const page = parsePage(request.query, [timestampSchema, idSchema]);
     const post = await requireVisiblePost(database, request.user.id, request.params.id);

@@ -3,7 +3,7 @@ import { buildPage, parsePage } from "../lib/paging.js";
 import { requirePublished, requireVisiblePost, runWithPost } from "./access.js";
 import { deleteLike, getLikeCount, insertLike, listLikes } from "./likeQueries.js";
 
-export function registerLikes(app, { database }) {
+export function registerLikeRoutes(app, { database }) {
   app.put("/news/:id/like", async (request, response) => {
     const likeCount = await runWithPost(database, request, async (transaction, post) => {
       requirePublished(post);

@@ -27,7 +27,7 @@ function requireMustRead(post) {
   if (!post.mustRead) throw new ApiError(NEWS_ERRORS.not_must_read);
 }
 
-export function registerReach(app, services) {
+export function registerReachRoutes(app, services) {
   const { database, jobs, realtime } = services;
   registerReminderJob(services);
 

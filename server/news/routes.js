@@ -7,15 +7,15 @@ import { idSchema, parseInput, timestampSchema } from "../../common/validation.j
 import { requireRole } from "../lib/access.js";
 import { requireFound } from "../lib/errors.js";
 import { buildPage, parsePage } from "../lib/paging.js";
-import { registerChannels } from "./channelRoutes.js";
-import { registerComments } from "./commentRoutes.js";
-import { registerLikes } from "./likeRoutes.js";
+import { registerChannelRoutes } from "./channelRoutes.js";
+import { registerCommentRoutes } from "./commentRoutes.js";
+import { registerLikeRoutes } from "./likeRoutes.js";
 import { listEditorialPosts, listFeed } from "./listQueries.js";
 import { createPost, deletePost, updatePost } from "./postWrites.js";
 import { registerPublicationJob } from "./publication.js";
 import { findPost, findPostAccess } from "./queries.js";
 import { insertOpen } from "./reachQueries.js";
-import { registerReach } from "./reachRoutes.js";
+import { registerReachRoutes } from "./reachRoutes.js";
 
 const listQuerySchema = z.object({
   channelId: z.optional(idSchema),
@@ -81,9 +81,9 @@ export function registerNews(app, services) {
     response.sendStatus(204);
   });
 
-  registerLikes(app, services);
-  registerComments(app, services);
-  registerReach(app, services);
-  registerChannels(app, services);
+  registerLikeRoutes(app, services);
+  registerCommentRoutes(app, services);
+  registerReachRoutes(app, services);
+  registerChannelRoutes(app, services);
   registerPublicationJob(services);
 }

@@ -10,8 +10,8 @@ import { buildItemPage, parseItem, parseRangeQuery } from "./items.js";
 
 const filterQuerySchema = z.partial(z.object({ resourceId: idSchema, userId: idSchema }));
 
-export function registerBookings(app, { database, realtime }) {
-  async function readBooking(user, bookingId) {
+export function registerBookingRoutes(app, { database, realtime }) {
+  async function requireBooking(user, bookingId) {
     return requireFound(await findBooking(database, user.id, bookingId));
   }
 
@@ -30,11 +30,11 @@ export function registerBookings(app, { database, realtime }) {
       { id: input.id, type: "booking", userId },
       (transaction, id) => createBooking(transaction, realtime, { ...input, id, userId }),
     );
-    response.status(201).json(await readBooking(request.user, bookingId));
+    response.status(201).json(await requireBooking(request.user, bookingId));
   });
 
   app.get("/bookings/:id", async (request, response) => {
-    response.json(await readBooking(request.user, request.params.id));
+    response.json(await requireBooking(request.user, request.params.id));
   });
 
   app.patch("/bookings/:id", async (request, response) => {
@@ -43,7 +43,7 @@ export function registerBookings(app, { database, realtime }) {
     await database.runTransaction((transaction) =>
       changeBooking(transaction, realtime, { user: request.user, bookingId, changes }),
     );
-    response.json(await readBooking(request.user, bookingId));
+    response.json(await requireBooking(request.user, bookingId));
   });
 
   app.delete("/bookings/:id", async (request, response) => {
@@ -58,7 +58,7 @@ export function registerBookings(app, { database, realtime }) {
   });
 
   app.get("/bookings/:id/calendar.ics", async (request, response) => {
-    const booking = await readBooking(request.user, request.params.id);
+    const booking = await requireBooking(request.user, request.params.id);
     sendCalendarFile(response, { ...booking, location: booking.resource.name });
   });
 }

@@ -9,10 +9,10 @@ import { findEvent, listEvents, listRespondents, upsertAnswer } from "./eventQue
 import { changeEvent, createEvent, removeEvent } from "./events.js";
 import { buildItemPage, parseItem, parseRangeQuery } from "./items.js";
 
-export function registerEvents(app, { database, realtime }) {
+export function registerEventRoutes(app, { database, realtime }) {
   const requireEditor = requireRole("editor");
 
-  async function readEvent(user, eventId) {
+  async function requireEvent(user, eventId) {
     return requireFound(await findEvent(database, user.id, eventId));
   }
 
@@ -29,11 +29,11 @@ export function registerEvents(app, { database, realtime }) {
       { id: input.id, type: "event", userId: user.id },
       (transaction, id) => createEvent(transaction, realtime, { user, input: { ...input, id } }),
     );
-    response.status(201).json(await readEvent(user, eventId));
+    response.status(201).json(await requireEvent(user, eventId));
   });
 
   app.get("/events/:id", async (request, response) => {
-    response.json(await readEvent(request.user, request.params.id));
+    response.json(await requireEvent(request.user, request.params.id));
   });
 
   app.patch("/events/:id", requireEditor, async (request, response) => {
@@ -56,7 +56,7 @@ export function registerEvents(app, { database, realtime }) {
     const { answer } = parseInput(eventAnswerSchema, request.body);
     const userId = request.user.id;
     await upsertAnswer(database, { userId, eventId: request.params.id, answer });
-    const event = await readEvent(request.user, request.params.id);
+    const event = await requireEvent(request.user, request.params.id);
     // Emitting each answer to the whole audience would cost the square of its size.
     realtime.emitChange({ userIds: [userId] }, ["planner", "events"]);
     realtime.emitChange({ userIds: [event.authorId] }, ["planner", "events", "detail", event.id]);
@@ -73,6 +73,6 @@ export function registerEvents(app, { database, realtime }) {
   });
 
   app.get("/events/:id/calendar.ics", async (request, response) => {
-    sendCalendarFile(response, await readEvent(request.user, request.params.id));
+    sendCalendarFile(response, await requireEvent(request.user, request.params.id));
   });
 }

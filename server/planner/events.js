@@ -14,7 +14,7 @@ import {
 } from "./eventQueries.js";
 import { mergeChanges } from "./items.js";
 
-const TIME_AND_PLACE_FIELDS = ["start", "end", "allDay", "location"];
+const TIME_AND_LOCATION_FIELDS = ["start", "end", "allDay", "location"];
 const TRANSLATED_FIELDS = ["title", "description"];
 
 function detectEventLanguage(event, fallbackLanguage) {
@@ -59,7 +59,7 @@ export async function changeEvent(transaction, realtime, { user, eventId, change
   const replacedTexts = changedTextFields.map((field) => storedEvent[field]);
   await deleteTranslations(transaction, replacedTexts);
 
-  if (changedFields.some((field) => TIME_AND_PLACE_FIELDS.includes(field))) {
+  if (changedFields.some((field) => TIME_AND_LOCATION_FIELDS.includes(field))) {
     await notifyUsers(transaction, realtime, {
       userIds: await listRespondentIds(transaction, eventId, EVENT_ANSWERS),
       kind: "eventMoved",

@@ -24,7 +24,7 @@ import {
 const listQuerySchema = z.object({ q: searchSchema });
 const deleteQuerySchema = z.object({ cancelBookings: z._default(z.stringbool(), false) });
 
-export function registerResources(app, { database, realtime }) {
+export function registerResourceRoutes(app, { database, realtime }) {
   const requireAdmin = requireRole("admin");
 
   async function recordChange(transaction, { actorId, action, resource }) {

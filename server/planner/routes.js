@@ -1,9 +1,9 @@
-import { registerBookings } from "./bookingRoutes.js";
-import { registerEvents } from "./eventRoutes.js";
-import { registerResources } from "./resourceRoutes.js";
+import { registerBookingRoutes } from "./bookingRoutes.js";
+import { registerEventRoutes } from "./eventRoutes.js";
+import { registerResourceRoutes } from "./resourceRoutes.js";
 
 export function registerPlanner(app, services) {
-  registerEvents(app, services);
-  registerBookings(app, services);
-  registerResources(app, services);
+  registerEventRoutes(app, services);
+  registerBookingRoutes(app, services);
+  registerResourceRoutes(app, services);
 }

@@ -25,38 +25,38 @@ export function createEngineProcess({ modelsDirectory, logger, limits }) {
     const abortController = new AbortController();
     const { signal } = abortController;
 
-    function kill(reason) {
+    function killProcess(reason) {
       if (signal.aborted) return;
       abortController.abort(reason);
       child.kill("SIGKILL");
       logger.info({ enginePid: child.pid, reason }, "Translation engine stopped");
     }
 
-    child.on("exit", () => kill("engine_exited"));
-    child.on("error", () => kill("engine_exited"));
+    child.on("exit", () => killProcess("engine_exited"));
+    child.on("error", () => killProcess("engine_exited"));
     // On a saturated machine, the server's own requests get the processor first.
     if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
     logger.info({ enginePid: child.pid }, "Translation engine started");
-    return { child, signal, kill };
+    return { child, signal, killProcess };
   }
 
   function scheduleKill(reason, delayMs) {
     clearTimeout(timer);
-    timer = setTimeout(engine.kill, delayMs, reason).unref();
+    timer = setTimeout(engine.killProcess, delayMs, reason).unref();
   }
 
   async function translateBatch(sentences, modelNames) {
     if (!engine || engine.signal.aborted) engine = startEngine();
-    const { child, signal, kill } = engine;
+    const { child, signal, killProcess } = engine;
     scheduleKill("engine_timeout", batchTimeoutMs);
     child.send({ sentences, modelNames });
     const [reply] = await once(child, "message", { signal }).catch(() => {
       throw new TranslationError(signal.reason);
     });
     scheduleKill("idle_timeout", idleTimeoutMs);
-    if (reply.residentBytes > maxResidentBytes) kill("memory_limit");
+    if (reply.residentBytes > maxResidentBytes) killProcess("memory_limit");
     return reply.translations;
   }
 
-  return { translateBatch, stop: () => engine?.kill("server_stopped") };
+  return { translateBatch, stop: () => engine?.killProcess("server_stopped") };
 }
