@@ -1,5 +1,7 @@
 // docs/phones.md describes the environment variables.
 
+import { PERMISSION_TEXTS } from "./plugins/permissionTexts.js";
+
 const BRAND_COLOR = "#C2410C";
 
 // Expo's template and some libraries declare these for features that Everyhand does not use.
@@ -14,15 +16,30 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "VIBRATE",
 ];
 
+const LOCALES = Object.fromEntries(
+  Object.entries(PERMISSION_TEXTS).map(([language, texts]) => [
+    language,
+    {
+      ios: {
+        NSCameraUsageDescription: texts.camera,
+        NSMicrophoneUsageDescription: texts.microphone,
+        NSPhotoLibraryUsageDescription: texts.photos,
+      },
+    },
+  ]),
+);
+
 const PLUGINS = [
   "expo-font",
+  // PlatformRoot mirrors by the interface language, so the device's language must not mirror too.
+  ["expo-localization", { supportsRTL: false, supportedLocales: Object.keys(LOCALES) }],
   ["expo-secure-store", { faceIDPermission: false }],
   [
     "expo-image-picker",
     {
-      cameraPermission: "Take a photo or video for a message, post, form or your profile.",
-      microphonePermission: "Record the sound of a video that you take.",
-      photosPermission: "Choose photos and videos for a message, post, form or your profile.",
+      cameraPermission: PERMISSION_TEXTS.en.camera,
+      microphonePermission: PERMISSION_TEXTS.en.microphone,
+      photosPermission: PERMISSION_TEXTS.en.photos,
     },
   ],
   [
@@ -48,6 +65,7 @@ export default {
   version: "1.0.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
+  locales: LOCALES,
   ios: { bundleIdentifier: appId, buildNumber, supportsTablet: true },
   android: {
     package: appId,

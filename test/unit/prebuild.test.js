@@ -4,6 +4,7 @@ import path from "node:path";
 import { after, test } from "node:test";
 import configPlugins from "expo/config-plugins.js";
 import plist from "plist";
+import { LANGUAGES } from "../../common/languages.js";
 import { RELEASE_SETTINGS, runPrebuild } from "../support/prebuild.js";
 
 const HOSTNAME = "everyhand.example.com";
@@ -108,3 +109,10 @@ for (const platform of ["android", "ios"]) {
     await assert.rejects(runPrebuild(settings, platform), /SERVER_PIN must be a pin/);
   });
 }
+
+test("iOS has a camera permission text in every interface language", () => {
+  for (const { code } of LANGUAGES) {
+    const strings = readProjectFile(`ios/Everyhand/Supporting/${code}.lproj/InfoPlist.strings`);
+    assert.match(strings, /NSCameraUsageDescription/);
+  }
+});
