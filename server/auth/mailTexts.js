@@ -11,9 +11,8 @@ export const MAIL_TEXTS = {
   de: {
     emailConfirmation: "E-Mail-Adresse bestätigen",
     passwordReset: "Passwort zurücksetzen",
-    instruction: "Geben Sie diesen Code in Everyhand ein. Er ist {minutes} Minuten gültig.",
-    warning:
-      "Geben Sie ihn nicht weiter. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail.",
+    instruction: "Gib diesen Code in Everyhand ein. Er ist {minutes} Minuten gültig.",
+    warning: "Gib ihn nicht weiter. Falls du ihn nicht angefordert hast, ignoriere diese E-Mail.",
   },
   tr: {
     emailConfirmation: "E-posta adresinizi doğrulayın",
@@ -28,10 +27,10 @@ export const MAIL_TEXTS = {
     warning: "Nie udostępniaj go nikomu. Jeśli to nie Twoja prośba, zignoruj tę wiadomość.",
   },
   ro: {
-    emailConfirmation: "Confirmați adresa de e-mail",
-    passwordReset: "Resetați parola",
-    instruction: "Introduceți acest cod în Everyhand. Este valabil {minutes} de minute.",
-    warning: "Nu îl comunicați nimănui. Dacă nu l-ați solicitat, ignorați acest e-mail.",
+    emailConfirmation: "Confirmă adresa de e-mail",
+    passwordReset: "Resetează parola",
+    instruction: "Introdu acest cod în Everyhand. Este valabil {minutes} de minute.",
+    warning: "Nu îl da nimănui. Dacă nu l-ai cerut, ignoră acest e-mail.",
   },
   uk: {
     emailConfirmation: "Підтвердьте адресу електронної пошти",
