@@ -35,7 +35,7 @@ export default function DateInput({ mode, label, value, onChange, hasError, disa
       onChange={handleChange}
       onBlur={handleBlur}
       className={joinClasses(
-        "h-12 w-full min-w-0 rounded-full border bg-field px-4 font-regular text-[16px] text-content disabled:opacity-50",
+        "h-12 w-full min-w-0 rounded-full border bg-field px-3 font-regular text-[16px] text-content disabled:opacity-50",
         hasError ? "border-danger" : "border-border",
       )}
     />

@@ -12,6 +12,10 @@ const DATE_FORMATS = {
   monthYear: { month: "long", year: "numeric" },
 };
 
+const RIGHT_TO_LEFT_MARK = "\u200F";
+const ISOLATE_START = "\u2068";
+const ISOLATE_END = "\u2069";
+
 // Creating an Intl formatter costs far more than using one.
 const formattersByKey = new Map();
 
@@ -48,6 +52,16 @@ export function formatNumber(value) {
 export function formatPercent(fraction) {
   const createFormatter = (locale) => new Intl.NumberFormat(locale, { style: "percent" });
   return getFormatter("percent", createFormatter).format(fraction);
+}
+
+/**
+ * Joins the non-empty `details` into one line. In a right-to-left interface each is isolated,
+ * because a Latin name would otherwise take over the leading digits of the date after it.
+ */
+export function joinDetails(...details) {
+  const texts = details.filter(Boolean);
+  if (i18n.dir() === "ltr") return texts.join(" · ");
+  return RIGHT_TO_LEFT_MARK + texts.map((text) => ISOLATE_START + text + ISOLATE_END).join(" · ");
 }
 
 export function formatPersonName(person) {

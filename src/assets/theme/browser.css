@@ -8,6 +8,12 @@ body {
   text-rendering: geometricPrecision;
 }
 
+/* Manrope-Bold is bold by name only, so the system font that draws Arabic needs the weight. */
+.font-strong:lang(ar) {
+  font-weight: 700;
+  font-synthesis: none;
+}
+
 body :focus-visible {
   outline: 2px solid rgb(var(--color-brand));
   outline-offset: -2px;

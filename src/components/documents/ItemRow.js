@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { joinDetails } from "../../helpers/format";
 import { useItemWrites } from "../../hooks/documents/writes";
 import AppText from "../AppText";
 import LabelWithHint from "../LabelWithHint";
@@ -33,11 +34,7 @@ export default function ItemRow({ itemId, icon, title, details, actions, onPress
           onPress={onPress}
         >
           {icon}
-          <LabelWithHint
-            label={title}
-            hint={details.filter(Boolean).join(" · ")}
-            numberOfLines={2}
-          />
+          <LabelWithHint label={title} hint={joinDetails(...details)} numberOfLines={2} />
         </Content>
         <MenuButton
           tone="muted"

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import { View } from "react-native";
 import { formatAnswerLines } from "../../helpers/answerText";
-import { formatPersonName, formatTimestamp } from "../../helpers/format";
+import { formatPersonName, formatTimestamp, joinDetails } from "../../helpers/format";
 import useQueuedEntryChange from "../../hooks/forms/useQueuedEntryChange";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
@@ -17,7 +17,7 @@ import EntryStatePill from "./EntryStatePill";
 export default function EntryRow({ entry, showsSender }) {
   const navigation = useNavigation();
   const queuedChange = useQueuedEntryChange(entry.id);
-  const summary = formatAnswerLines(entry.fields, entry.answers).join(" · ");
+  const summary = joinDetails(...formatAnswerLines(entry.fields, entry.answers));
   return (
     <Panel className="mx-4 mt-3">
       <Touchable

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { View } from "react-native";
-import { formatDate, formatTimestamp } from "../../helpers/format";
+import { formatDate, formatTimestamp, joinDetails } from "../../helpers/format";
 import { usePostWrites } from "../../hooks/news/usePostWrites";
 import Icon from "../Icon";
 import LabelWithHint from "../LabelWithHint";
@@ -34,7 +34,7 @@ export default function EditorialPostRow({ post }) {
           </View>
           <LabelWithHint
             label={post.title}
-            hint={`${post.channelName} · ${time}`}
+            hint={joinDetails(post.channelName, time)}
             numberOfLines={2}
           />
         </Touchable>

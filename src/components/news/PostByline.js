@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { formatPersonName, formatTimestamp } from "../../helpers/format";
+import { formatPersonName, formatTimestamp, joinDetails } from "../../helpers/format";
 import Avatar from "../Avatar";
 import LabelWithHint from "../LabelWithHint";
 
@@ -10,7 +10,7 @@ export default function PostByline({ post }) {
       <Avatar person={post.author} />
       <LabelWithHint
         label={formatPersonName(post.author)}
-        hint={`${post.channelName} · ${formatTimestamp(timestamp)}`}
+        hint={joinDetails(post.channelName, formatTimestamp(timestamp))}
         numberOfLines={2}
       />
     </View>

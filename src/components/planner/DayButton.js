@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatDate } from "../../helpers/format";
-import { joinDetails } from "../../helpers/planner/text";
+import { formatDate, joinDetails } from "../../helpers/format";
 import Touchable from "../Touchable";
 
 /** A day of a grid, named by its date and its number of items. */

@@ -2,14 +2,9 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatPersonName } from "../../helpers/format";
+import { formatPersonName, joinDetails } from "../../helpers/format";
 import { isFullDayItem } from "../../helpers/planner/items";
-import {
-  formatDayRange,
-  formatDuration,
-  formatTimeRange,
-  joinDetails,
-} from "../../helpers/planner/text";
+import { formatDayRange, formatDuration, formatTimeRange } from "../../helpers/planner/text";
 import useCalendarFile from "../../hooks/planner/useCalendarFile";
 import useOpenEntity from "../../hooks/useOpenEntity";
 import Avatar from "../Avatar";

@@ -1,11 +1,9 @@
 import { DAY_MS, getDurationMs } from "../../../common/plannerPeriods";
 import { i18n } from "../../libs/i18n";
-import { formatDate, formatNumber, formatPersonName } from "../format";
+import { formatDate, formatNumber, formatPersonName, joinDetails } from "../format";
 import { getDayRange, toDay } from "./days";
 
 const MINUTE_MS = 60_000;
-
-export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
 
 const formatDayAndTime = (time) => `${formatDate(time, "dayMonth")}, ${formatDate(time, "time")}`;
 

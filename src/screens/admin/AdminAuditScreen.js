@@ -7,7 +7,7 @@ import { RemovableChip } from "../../components/ChipsField";
 import EmptyState from "../../components/EmptyState";
 import LabelWithHint from "../../components/LabelWithHint";
 import { describeAuditEntry } from "../../helpers/adminText";
-import { formatDate, formatPersonName } from "../../helpers/format";
+import { formatDate, formatPersonName, joinDetails } from "../../helpers/format";
 import { useAuditEntries, useUserDetail } from "../../hooks/admin/useAdminQueries";
 import useLayout from "../../hooks/useLayout";
 
@@ -39,7 +39,7 @@ export default function AdminAuditScreen({ navigation, route }) {
           <LabelWithHint
             variant="body"
             label={describeAuditEntry(entry)}
-            hint={!hasRail && `${formatPersonName(entry.actor)} · ${formatTime(entry)}`}
+            hint={!hasRail && joinDetails(formatPersonName(entry.actor), formatTime(entry))}
           />
         </View>
       ),
