@@ -16,6 +16,7 @@ function createNodeTestCommand(directory) {
 const COMMANDS_BY_SUITE = {
   unit: [createNodeTestCommand("test/unit")],
   server: [createNodeTestCommand("test/server")],
+  soak: [createNodeTestCommand("test/soak")],
   browser: [["scripts/buildWeb.js"], createNodeTestCommand("test/browser")],
   native: [["node_modules/jest/bin/jest.js", `--maxWorkers=${CONCURRENCY}`]],
 };
