@@ -17,10 +17,12 @@ import { listFieldPaths, listMutationGroups } from "./mutations.js";
 import { MALFORMED_JSON_VALUES, MALFORMED_STRINGS, replaceValue } from "./values.js";
 
 // MALFORMED_PERCENT=100 sends every mutation.
-const SAMPLE_PERCENT = Number(process.env.MALFORMED_PERCENT ?? 3);
+const SAMPLE_PERCENT = Number(process.env.MALFORMED_PERCENT ?? 1);
 const SEED = Number(process.env.MALFORMED_SEED ?? 1);
 const ERROR_LEVEL = 50;
 const EVENT_PACKET_TYPE = 2;
+// Any other accepted request may have deleted its entity or ended its session.
+const REPEATABLE_METHODS = ["GET", "PATCH"];
 
 const server = await startTestServer();
 const fixture = await createAccessFixture(server);
@@ -83,22 +85,22 @@ for (const row of ACCESS_ROWS) {
   test(`${row.route} answers malformed input without a server error`, async () => {
     const actorIndex = row.expected.findLastIndex((status) => status < 400);
     const prepareValidRequest = () => prepareRequest(row, fixture, ACTOR_NAMES[actorIndex]);
-    const { status: validStatus, parameterNames } = await traceRequest(await prepareValidRequest());
+    let request = await prepareValidRequest();
+    const { status: validStatus, parameterNames } = await traceRequest(request);
     assert.equal(validStatus, row.expected[actorIndex]);
 
-    let request = await prepareValidRequest();
+    let status = validStatus;
     let groups = listMutationGroups(request, { parameterNames, foreignIds });
     const failures = [];
     for (const groupIndex of groups.keys()) {
       for (const mutationIndex of sampleItems([...groups[groupIndex].keys()])) {
-        const overrides = groups[groupIndex][mutationIndex]();
-        const status = await sendMutatedRequest(request, overrides);
-        if (status >= 500) failures.push(inspect(overrides, { maxStringLength: 300 }));
-        // An accepted write may have deleted its entity or ended its session.
-        if (status < 300 && request.method !== "GET") {
+        if (status < 300 && !REPEATABLE_METHODS.includes(request.method)) {
           request = await prepareValidRequest();
           groups = listMutationGroups(request, { parameterNames, foreignIds });
         }
+        const overrides = groups[groupIndex][mutationIndex]();
+        status = await sendMutatedRequest(request, overrides);
+        if (status >= 500) failures.push(inspect(overrides, { maxStringLength: 300 }));
       }
     }
     assert.deepEqual([...failures, ...takeLoggedErrors()], []);

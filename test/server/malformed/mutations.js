@@ -86,7 +86,13 @@ function listQueryMutations({ path }, parameterNames) {
 function listCursorMutations({ path }, parameterNames) {
   if (!parameterNames.includes("after")) return [];
   const sortKeys = [...MALFORMED_STRINGS, null, -1, 1.5, Number.MAX_SAFE_INTEGER].flatMap(
-    (value) => [value, [value, UNKNOWN_ID], [1, value, UNKNOWN_ID], [value, "a", UNKNOWN_ID]],
+    (value) => [
+      value,
+      [value, UNKNOWN_ID],
+      [1, value, UNKNOWN_ID],
+      [true, value, UNKNOWN_ID],
+      [value, "a", UNKNOWN_ID],
+    ],
   );
   return sortKeys
     .map((sortKey) => Buffer.from(JSON.stringify(sortKey)).toString("base64url"))
