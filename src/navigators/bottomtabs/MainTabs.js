@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Platform } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import usePushService from "../../hooks/notifications/usePushService";
 import useSearchShortcut from "../../hooks/search/useSearchShortcut";
@@ -9,6 +10,8 @@ import TabStack from "../stack/TabStack";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
+// "history" drops an earlier visit to a tab, which would overwrite an entry of the browser's history.
+const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "history";
 const SIDE_EDGES = ["left", "right"];
 
 const renderTabBar = (props) => <TabBar {...props} />;
@@ -22,7 +25,7 @@ export default function MainTabs() {
     <SafeAreaView edges={SIDE_EDGES} className="flex-1 bg-surface">
       <Tabs.Navigator
         tabBar={renderTabBar}
-        backBehavior="history"
+        backBehavior={BACK_BEHAVIOR}
         screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
       >
         {TAB_ROUTES.map(({ name }) => (

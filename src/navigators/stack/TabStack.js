@@ -8,6 +8,7 @@ import ScreenBoundary from "../../components/ScreenBoundary";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import { applyPendingRelease } from "../../libs/releases";
 import { ROUTES } from "./routes";
+import Scene, { SCENE_OPTIONS } from "./Scene";
 
 const Stack = createNativeStackNavigator();
 
@@ -29,14 +30,18 @@ function ScreenGate({ minimumRole = "employee", children }) {
 /** Each tab's stack holds every screen, so Back always returns to where the user came from. */
 export default function TabStack({ initialRouteName }) {
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCENE_OPTIONS}>
       {ROUTES.map(({ name, component, minimumRole, options }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
           options={options}
-          layout={({ children }) => <ScreenGate minimumRole={minimumRole}>{children}</ScreenGate>}
+          layout={({ children }) => (
+            <Scene>
+              <ScreenGate minimumRole={minimumRole}>{children}</ScreenGate>
+            </Scene>
+          )}
         />
       ))}
     </Stack.Navigator>
