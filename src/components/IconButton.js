@@ -1,9 +1,10 @@
 import { joinClasses } from "../helpers/classNames";
+import useTooltip from "../hooks/useTooltip";
 import CountBadge from "./CountBadge";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** A round 44-point button. `label` is read by screen readers; `isPrimary` fills it. */
+/** A round 44-point button. `label` is its accessible name and tooltip; `isPrimary` fills it. */
 export default function IconButton({
   icon,
   label,
@@ -14,8 +15,10 @@ export default function IconButton({
   className,
   ...props
 }) {
+  const tooltipRef = useTooltip(label);
   return (
     <Touchable
+      ref={tooltipRef}
       aria-label={label}
       className={joinClasses(
         "h-11 w-11 items-center justify-center rounded-full",

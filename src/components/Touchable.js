@@ -3,9 +3,11 @@ import { joinClasses } from "../helpers/classNames";
 
 /** The base of every control: it has a role and shows hover, press and disabled states. */
 export default function Touchable({ role = "button", className, disabled, onPress, ...props }) {
-  // react-native-web activates only buttons with the space bar; checkboxes and tabs need it too.
+  // react-native-web activates only buttons with the space bar, and leaves Enter on a link to the
+  // browser, which ignores it without an `href`.
+  const activationKey = role === "link" ? "Enter" : " ";
   function handleKeyDown(event) {
-    if (event.key !== " " || event.target !== event.currentTarget || disabled) return;
+    if (event.key !== activationKey || event.target !== event.currentTarget || disabled) return;
     event.preventDefault();
     onPress?.(event);
   }
