@@ -30,7 +30,7 @@ export default function Button({
       disabled={disabled || isBusy}
       className={joinClasses(
         "flex-row items-center justify-center gap-2 rounded-full py-2",
-        isCompact ? "min-h-11 px-4" : "min-h-12 px-6",
+        isCompact ? "min-h-11 px-4" : "min-h-12 px-6 md:min-w-32",
         background,
         className,
       )}

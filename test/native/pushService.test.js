@@ -76,7 +76,7 @@ test("settings show a hint when permission is declined", async () => {
   expect(await screen.findByText(/^Notifications are blocked/)).toBeOnTheScreen();
 });
 
-test("without a PushService, settings say that system notices are off", async () => {
+test("without a PushService, settings say that system notices cannot be shown", async () => {
   await renderApp({ user: await createUser(), path: "notifications/settings" });
-  expect(await screen.findByText(/^System notices are off/)).toBeOnTheScreen();
+  expect(await screen.findByText(/cannot show system notices/)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { describeError } from "../../helpers/errorText";
 import { useLetterIssuing } from "../../hooks/admin/useWelcomeLetters";
 import AppText from "../AppText";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";
 import LetterPrinter from "./LetterPrinter";
 import PasswordProgress from "./PasswordProgress";
@@ -20,7 +21,9 @@ export default function LetterIssuer({ scope, disabled, onIssue, children }) {
       {children}
       {data && <Notice tone="success" message={t("letters.noneNeeded")} />}
       {error && <Notice tone="danger" message={describeError(error)} />}
-      <Button label={t("letters.issue")} disabled={disabled} onPress={() => mutate(scope)} />
+      <ButtonRow>
+        <Button label={t("letters.issue")} disabled={disabled} onPress={() => mutate(scope)} />
+      </ButtonRow>
     </View>
   );
 }

@@ -30,7 +30,7 @@ export default function Breadcrumb({ path }) {
           <Icon icon={ChevronRight} tone="muted" size={14} isDirectional />
         </View>
       ))}
-      <AppText variant="label" numberOfLines={1} className="shrink px-1 py-3">
+      <AppText variant="label" numberOfLines={1} className="grow basis-24 px-1 py-3">
         {path.at(-1).name}
       </AppText>
     </View>

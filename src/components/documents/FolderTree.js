@@ -12,6 +12,7 @@ import { toggleValue } from "../../helpers/lists";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
+import ListCell from "../ListCell";
 import Touchable from "../Touchable";
 
 const INDENT_WIDTH = 16;
@@ -84,6 +85,7 @@ export default function FolderTree({ tree, selectedId, excludedId, topLevelLabel
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={listTreeRows(tree, { expandedIds, excludedId })}
       keyExtractor={(row) => row.folder.id}
       renderItem={renderRow}

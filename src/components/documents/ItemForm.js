@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import FormError from "../FormError";
 import FormField from "../FormField";
 import ScrollBody from "../ScrollBody";
@@ -19,7 +20,13 @@ export default function ItemForm({ form, submitForm, fieldName, children }) {
       />
       {children}
       <FormError form={form} />
-      <Button label={t("common.save")} isBusy={form.formState.isSubmitting} onPress={submitForm} />
+      <ButtonRow>
+        <Button
+          label={t("common.save")}
+          isBusy={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      </ButtonRow>
     </ScrollBody>
   );
 }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { describeError } from "../../helpers/errorText";
 import useFolderTree from "../../hooks/documents/useFolderTree";
 import { showWriteToast } from "../../libs/toast";
+import ActionBar from "../ActionBar";
 import AppText from "../AppText";
 import Button from "../Button";
 import Notice from "../Notice";
@@ -39,30 +40,33 @@ export default function MoveForm({
   });
 
   return (
-    <View className="w-full max-w-reading flex-1 self-center">
-      <AppText tone="muted" numberOfLines={3} className="px-5 pt-4">
-        {t("documents.moveHint", { name })}
-      </AppText>
-      <QueryState query={query}>
-        {() => (
-          <FolderTree
-            tree={tree}
-            selectedId={targetId}
-            excludedId={movedFolderId}
-            topLevelLabel={movedFolderId && t("documents.topLevel")}
-            onSelect={setTargetId}
-          />
-        )}
-      </QueryState>
-      <View className="gap-3 border-t border-border p-4">
-        {move.error && <Notice tone="danger" message={describeError(move.error)} />}
+    <>
+      <View className="w-full max-w-reading flex-1 self-center">
+        <AppText tone="muted" numberOfLines={3} className="px-5 pt-4">
+          {t("documents.moveHint", { name })}
+        </AppText>
+        <QueryState query={query}>
+          {() => (
+            <FolderTree
+              tree={tree}
+              selectedId={targetId}
+              excludedId={movedFolderId}
+              topLevelLabel={movedFolderId && t("documents.topLevel")}
+              onSelect={setTargetId}
+            />
+          )}
+        </QueryState>
+      </View>
+      <ActionBar
+        notices={move.error && <Notice tone="danger" message={describeError(move.error)} />}
+      >
         <Button
           label={t("documents.moveHere")}
           disabled={!isValidTarget}
           isBusy={move.isPending}
           onPress={() => move.mutate()}
         />
-      </View>
-    </View>
+      </ActionBar>
+    </>
   );
 }

@@ -33,9 +33,9 @@ export default function VersionRow({ document, version }) {
         isCurrent ? t("documents.currentVersion", { number }) : t("documents.version", { number })
       }
       details={[
-        formatPersonName(version.author),
         formatDate(version.createdAt, "dateTime"),
         formatFileSize(version.file.sizeBytes),
+        formatPersonName(version.author),
       ]}
       actions={isEditor && !isCurrent ? editorActions : []}
     />

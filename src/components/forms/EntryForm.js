@@ -5,6 +5,7 @@ import { formatPersonName } from "../../helpers/format";
 import useEntryForm from "../../hooks/forms/useEntryForm";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";
 import IntroPanel from "../questions/IntroPanel";
 import QuestionList from "../questions/QuestionList";
@@ -34,12 +35,14 @@ export default function EntryForm({ definition, refusedWrite, onEdit }) {
       <RecipientNotice definition={definition} />
       <QuestionList form={form} questions={fields} getText={translation.getText} photos={photos} />
       <SubmitError form={form} />
-      <Button
-        label={t("common.send")}
-        disabled={!canSubmit}
-        isBusy={form.formState.isSubmitting}
-        onPress={sendEntry}
-      />
+      <ButtonRow>
+        <Button
+          label={t("common.send")}
+          disabled={!canSubmit}
+          isBusy={form.formState.isSubmitting}
+          onPress={sendEntry}
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import useEntryHandling from "../../hooks/forms/useEntryHandling";
 import useQueuedEntryChange from "../../hooks/forms/useQueuedEntryChange";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import FormError from "../FormError";
 import FormField from "../FormField";
 import WritePanel from "../outbox/WritePanel";
@@ -17,7 +18,11 @@ export default function EntryHandling({ entry, refusedWrite }) {
 
   if (queuedChange && !refusedWrite && !isSubmitting) return <WritePanel write={queuedChange} />;
   if (entry.state === "handled") {
-    return <Button variant="neutral" label={t("forms.reopenEntry")} onPress={reopenEntry} />;
+    return (
+      <ButtonRow>
+        <Button variant="neutral" label={t("forms.reopenEntry")} onPress={reopenEntry} />
+      </ButtonRow>
+    );
   }
   return (
     <Panel>
@@ -29,12 +34,14 @@ export default function EntryHandling({ entry, refusedWrite }) {
         hint={t("forms.replyHint")}
       />
       <FormError form={form} />
-      <Button
-        icon={Check}
-        label={t("forms.markHandled")}
-        isBusy={isSubmitting}
-        onPress={markHandled}
-      />
+      <ButtonRow>
+        <Button
+          icon={Check}
+          label={t("forms.markHandled")}
+          isBusy={isSubmitting}
+          onPress={markHandled}
+        />
+      </ButtonRow>
     </Panel>
   );
 }

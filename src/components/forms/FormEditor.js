@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { FORM_QUESTION_KINDS } from "../../../common/questions";
 import useFormEditor from "../../hooks/forms/useFormEditor";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";
 import EditorBody from "../questions/EditorBody";
 import QuestionBuilder from "../questions/QuestionBuilder";
@@ -17,7 +18,9 @@ export default function FormEditor(props) {
       {props.definition && <Notice message={t("forms.versionNotice")} />}
       <QuestionBuilder form={form} name="fields" kinds={FORM_QUESTION_KINDS} />
       <SubmitError form={form} />
-      <Button label={t("common.save")} isBusy={form.formState.isSubmitting} onPress={saveForm} />
+      <ButtonRow>
+        <Button label={t("common.save")} isBusy={form.formState.isSubmitting} onPress={saveForm} />
+      </ButtonRow>
     </EditorBody>
   );
 }

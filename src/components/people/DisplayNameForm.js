@@ -7,6 +7,7 @@ import useSchemaForm from "../../hooks/useSchemaForm";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import FormError from "../FormError";
 import FormField from "../FormField";
 
@@ -34,7 +35,11 @@ export default function DisplayNameForm() {
         onSubmitEditing={submitForm}
       />
       <FormError form={form} />
-      {isDirty && <Button label={t("common.save")} isBusy={isSubmitting} onPress={submitForm} />}
+      {isDirty && (
+        <ButtonRow>
+          <Button label={t("common.save")} isBusy={isSubmitting} onPress={submitForm} />
+        </ButtonRow>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { cancelBooking } from "../../hooks/planner/writes";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast, showWriteToast } from "../../libs/toast";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Panel from "../Panel";
 import ScrollBody from "../ScrollBody";
 import StatusPill from "../StatusPill";
@@ -50,14 +51,16 @@ export default function BookingDetails({ booking, isStored, canManage }) {
           <UserText selectable text={booking.description} />
         </Panel>
       )}
-      {isStored && !isCancelled && <CalendarFileButton item={booking} />}
-      {canManage && (
-        <Button
-          variant="danger"
-          label={t("planner.cancelBooking")}
-          onPress={() => confirmCancellation().catch(showErrorToast)}
-        />
-      )}
+      <ButtonRow>
+        {isStored && !isCancelled && <CalendarFileButton item={booking} />}
+        {canManage && (
+          <Button
+            variant="danger"
+            label={t("planner.cancelBooking")}
+            onPress={() => confirmCancellation().catch(showErrorToast)}
+          />
+        )}
+      </ButtonRow>
     </ScrollBody>
   );
 }

@@ -6,6 +6,7 @@ import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast, showWriteToast } from "../../libs/toast";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Panel from "../Panel";
 import ScrollBody from "../ScrollBody";
 import TranslateButton from "../translation/TranslateButton";
@@ -59,14 +60,16 @@ export default function EventDetails({ event, isStored, canManage }) {
         <TranslateButton translation={translation} className="-my-2" />
       </Panel>
       {isStored && <AnswerPanel event={event} />}
-      {isStored && <CalendarFileButton item={event} />}
-      {canManage && (
-        <Button
-          variant="danger"
-          label={t("planner.deleteEvent")}
-          onPress={() => confirmDeletion().catch(showErrorToast)}
-        />
-      )}
+      <ButtonRow>
+        {isStored && <CalendarFileButton item={event} />}
+        {canManage && (
+          <Button
+            variant="danger"
+            label={t("planner.deleteEvent")}
+            onPress={() => confirmDeletion().catch(showErrorToast)}
+          />
+        )}
+      </ButtonRow>
     </ScrollBody>
   );
 }

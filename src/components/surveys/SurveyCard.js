@@ -40,7 +40,7 @@ export default function SurveyCard({ survey, queuedResponse }) {
           {survey.canSeeResults && (
             <Button
               isCompact
-              className="grow"
+              className="grow md:min-w-32 md:grow-0"
               variant="secondary"
               icon={ChartColumn}
               label={t("surveys.results")}
@@ -50,7 +50,7 @@ export default function SurveyCard({ survey, queuedResponse }) {
           {hasAnswerAction && (
             <Button
               isCompact
-              className="grow"
+              className="grow md:min-w-32 md:grow-0"
               label={t("surveys.answer")}
               disabled={!canAnswerSurvey(survey) || Boolean(queuedResponse)}
               onPress={openSurvey}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { SURVEY_QUESTION_KINDS } from "../../../common/questions";
 import useSurveyEditor from "../../hooks/surveys/useSurveyEditor";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import DateTimeField from "../DateTimeField";
 import FormField from "../FormField";
 import Notice from "../Notice";
@@ -64,7 +65,9 @@ export default function SurveyEditor(props) {
       <EditorBody form={form} settings={settings} renderPreview={renderPreview}>
         <Notice message={t("errors.survey_frozen")} />
         <SubmitError form={form} />
-        <Button label={t("common.save")} isBusy={isSubmitting} onPress={saveSurvey} />
+        <ButtonRow>
+          <Button label={t("common.save")} isBusy={isSubmitting} onPress={saveSurvey} />
+        </ButtonRow>
       </EditorBody>
     );
   }
@@ -72,13 +75,15 @@ export default function SurveyEditor(props) {
     <EditorBody form={form} settings={settings} renderPreview={renderPreview}>
       <QuestionBuilder form={form} name="questions" kinds={SURVEY_QUESTION_KINDS} />
       <SubmitError form={form} />
-      <Button label={t("surveys.openSurvey")} isBusy={isSubmitting} onPress={openSurvey} />
-      <Button
-        variant="neutral"
-        label={t("surveys.saveDraft")}
-        disabled={isSubmitting}
-        onPress={saveSurvey}
-      />
+      <ButtonRow>
+        <Button label={t("surveys.openSurvey")} isBusy={isSubmitting} onPress={openSurvey} />
+        <Button
+          variant="neutral"
+          label={t("surveys.saveDraft")}
+          disabled={isSubmitting}
+          onPress={saveSurvey}
+        />
+      </ButtonRow>
     </EditorBody>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { canAnswerSurvey } from "../../../common/surveys";
 import useResponseForm from "../../hooks/surveys/useResponseForm";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";
 import WriteStatus from "../outbox/WriteStatus";
 import QuestionList from "../questions/QuestionList";
@@ -37,12 +38,14 @@ export default function SurveyResponse({ survey, queuedResponse, refusedWrite, g
         <ResponseStatus survey={survey} queuedResponse={queuedResponse} />
       )}
       {survey.state === "open" && (
-        <Button
-          label={t("surveys.sendAnswers")}
-          disabled={!canAnswer}
-          isBusy={isSubmitting}
-          onPress={sendResponse}
-        />
+        <ButtonRow>
+          <Button
+            label={t("surveys.sendAnswers")}
+            disabled={!canAnswer}
+            isBusy={isSubmitting}
+            onPress={sendResponse}
+          />
+        </ButtonRow>
       )}
     </>
   );

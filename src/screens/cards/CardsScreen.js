@@ -1,7 +1,7 @@
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { CARD_BOXES } from "../../../common/cards";
 import CardItem from "../../components/cards/CardItem";
 import EmptyState from "../../components/EmptyState";
@@ -11,9 +11,12 @@ import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import { useCards } from "../../hooks/cards/useCards";
 
+const MIN_COLUMN_WIDTH = 400;
+const WALL_STYLE = { paddingHorizontal: 8 };
+
 function renderCard(card) {
   return (
-    <View className="px-4 pt-4">
+    <View className="px-2 pt-4">
       <CardItem key={card.id} card={card} />
     </View>
   );
@@ -23,9 +26,11 @@ export default function CardsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const box = CARD_BOXES.find((name) => name === route.params?.box) ?? "wall";
   const { query, cards } = useCards(box);
+  const columnCount = Math.max(Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH), 1);
   return (
     <Screen title={t("cards.title")}>
       <FilterChips
+        isFullWidth
         label={t("cards.title")}
         options={CARD_BOXES.map((value) => ({ value, label: t(`cards.boxes.${value}`) }))}
         value={box}
@@ -33,6 +38,10 @@ export default function CardsScreen({ navigation, route }) {
       />
       <PagedList
         key={box}
+        isFullWidth
+        masonry
+        numColumns={columnCount}
+        contentContainerStyle={WALL_STYLE}
         query={query}
         items={cards}
         renderItem={renderCard}

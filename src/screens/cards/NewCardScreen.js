@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { MAX_CARD_MESSAGE_LENGTH } from "../../../common/cards";
 import { countCharacters } from "../../../common/text";
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import CardFace from "../../components/cards/CardFace";
 import DesignField from "../../components/cards/DesignField";
 import VisibilityField from "../../components/cards/VisibilityField";
@@ -49,7 +50,13 @@ export default function NewCardScreen({ route }) {
           <CardFace card={previewCard} />
         </Field>
         <FormError form={form} />
-        <Button label={t("cards.send")} isBusy={form.formState.isSubmitting} onPress={submitForm} />
+        <ButtonRow>
+          <Button
+            label={t("cards.send")}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </ButtonRow>
       </ScrollBody>
     </Screen>
   );

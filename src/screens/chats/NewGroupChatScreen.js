@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { groupChatFormSchema } from "../../../common/chats";
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import FormError from "../../components/FormError";
 import FormField from "../../components/FormField";
 import PeopleField from "../../components/people/PeopleField";
@@ -40,11 +41,13 @@ export default function NewGroupChatScreen({ navigation, route }) {
           excludedIds={[user.id]}
         />
         <FormError form={form} />
-        <Button
-          label={t("chats.newGroupAction")}
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <ButtonRow>
+          <Button
+            label={t("chats.newGroupAction")}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </ButtonRow>
       </ScrollBody>
     </Screen>
   );

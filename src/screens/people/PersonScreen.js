@@ -24,7 +24,7 @@ export default function PersonScreen({ route }) {
               <AppText variant="title" align="center">
                 {formatPersonName(person)}
               </AppText>
-              <View className="mb-3 flex-row flex-wrap justify-center gap-2">
+              <View className="mb-3 w-full flex-row flex-wrap justify-center gap-2">
                 {person.groupNames.map((name) => (
                   <StatusPill key={name} label={name} />
                 ))}

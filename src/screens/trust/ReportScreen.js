@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import FormError from "../../components/FormError";
 import FormField from "../../components/FormField";
 import Notice from "../../components/Notice";
@@ -23,11 +24,13 @@ export default function ReportScreen({ route }) {
         />
         {form.formState.errors.target && <Notice tone="danger" message={t("errors.not_found")} />}
         <FormError form={form} />
-        <Button
-          label={t("reports.send")}
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <ButtonRow>
+          <Button
+            label={t("reports.send")}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </ButtonRow>
       </ScrollBody>
     </Screen>
   );

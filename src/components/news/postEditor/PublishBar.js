@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../../helpers/format";
+import ActionBar from "../../ActionBar";
 import Button from "../../Button";
 import ScheduleSheet from "./ScheduleSheet";
 
@@ -25,39 +26,36 @@ export default function PublishBar({ session, isSubmitting, onSubmit, children }
   }
 
   return (
-    <View className="border-t border-border bg-surface">
-      <View className="w-full max-w-reading gap-2 self-center p-2 md:px-4">
-        {children}
-        <View className="flex-row flex-wrap justify-end gap-2">
-          {state === "published" || state === "archived" ? (
+    <ActionBar notices={children}>
+      <View className="flex-row flex-wrap justify-end gap-2">
+        {state === "published" || state === "archived" ? (
+          <Button
+            {...buttonProps}
+            label={t("common.save")}
+            onPress={() => onSubmit({ state }, t("common.saved"))}
+          />
+        ) : (
+          <>
             <Button
               {...buttonProps}
-              label={t("common.save")}
-              onPress={() => onSubmit({ state }, t("common.saved"))}
+              variant="neutral"
+              label={t("news.editor.saveDraft")}
+              onPress={() => onSubmit({ state: "draft" }, t("news.editor.draftSaved"))}
             />
-          ) : (
-            <>
-              <Button
-                {...buttonProps}
-                variant="neutral"
-                label={t("news.editor.saveDraft")}
-                onPress={() => onSubmit({ state: "draft" }, t("news.editor.draftSaved"))}
-              />
-              <Button
-                {...buttonProps}
-                variant={state === "scheduled" ? "primary" : "neutral"}
-                label={t("news.editor.schedule")}
-                onPress={() => setIsScheduling(true)}
-              />
-              <Button
-                {...buttonProps}
-                variant={state === "scheduled" ? "neutral" : "primary"}
-                label={t("news.editor.publish")}
-                onPress={() => onSubmit({ state: "published" }, t("news.states.published"))}
-              />
-            </>
-          )}
-        </View>
+            <Button
+              {...buttonProps}
+              variant={state === "scheduled" ? "primary" : "neutral"}
+              label={t("news.editor.schedule")}
+              onPress={() => setIsScheduling(true)}
+            />
+            <Button
+              {...buttonProps}
+              variant={state === "scheduled" ? "neutral" : "primary"}
+              label={t("news.editor.publish")}
+              onPress={() => onSubmit({ state: "published" }, t("news.states.published"))}
+            />
+          </>
+        )}
       </View>
       {isScheduling && (
         <ScheduleSheet
@@ -66,6 +64,6 @@ export default function PublishBar({ session, isSubmitting, onSubmit, children }
           onClose={() => setIsScheduling(false)}
         />
       )}
-    </View>
+    </ActionBar>
   );
 }
