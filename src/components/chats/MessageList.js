@@ -3,14 +3,13 @@ import ChevronsDown from "lucide-react-native/icons/chevrons-down";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useEndTracking, { FOLLOW_THRESHOLD } from "../../hooks/chats/useEndTracking";
 import useIsOnline from "../../hooks/useIsOnline";
 import AppText from "../AppText";
 import Button from "../Button";
 import CountBadge from "../CountBadge";
 import IconButton from "../IconButton";
 
-// In viewport heights.
-const FOLLOW_THRESHOLD = 0.25;
 const TARGET_VIEW_POSITION = 0.3;
 
 const getRowKey = (row) => row.message.id;
@@ -57,7 +56,9 @@ export default function MessageList({
   const [initialIndex] = useState(hasTarget ? targetIndex : undefined);
   const [initialTarget] = useState(hasTarget ? target : null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+  const { isAwayFromEnd, handleScroll, handleLayout } = useEndTracking(listRef, {
+    startsAtEnd: !hasTarget,
+  });
 
   const scrollToTarget = useEffectEvent(() => {
     listRef.current.scrollToIndex({
@@ -75,13 +76,8 @@ export default function MessageList({
     [onViewedIndexChange],
   );
 
-  function trackScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
-    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAwayFromEnd(endDistance > layoutMeasurement.height * FOLLOW_THRESHOLD);
-  }
-
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="messages"
@@ -96,8 +92,9 @@ export default function MessageList({
           autoscrollToBottomThreshold: newerPaging.hasMore ? undefined : FOLLOW_THRESHOLD,
         }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         onLoad={() => setIsLoaded(true)}
-        onScroll={trackScroll}
+        onScroll={handleScroll}
         onViewableItemsChanged={trackViewedRows}
         onStartReachedThreshold={0.5}
         onStartReached={olderPaging.loadPage}
