@@ -102,6 +102,7 @@ test("an edited message is marked as edited", async () => {
   await renderApp({ user: admin, path });
   await performGesture("messageLongPress");
   await pressButton("Edit");
+  await screen.findByDisplayValue(MESSAGE_TEXT);
   await fillField("Message", "Gate 3");
   await pressButton("Send");
   expect(await screen.findByText(/^edited/)).toBeOnTheScreen();

@@ -76,6 +76,7 @@ test("a link in the body opens in the browser", async () => {
 test("a comment can be edited by its author", async () => {
   await openOwnCommentMenu();
   await pressButton("Edit");
+  await screen.findByText("Edit comment");
   await fillField("Write a comment", "Thanks");
   await pressButton("Send");
   expect(await screen.findByText(/edited$/)).toBeOnTheScreen();

@@ -17,7 +17,7 @@ export default function ChatPane({ chatId, sourceId, writeId }) {
   const handlers = useMemo(
     () => ({
       onOpenActions: setActionMessage,
-      onReply: (message) => composerRef.current.startReply(message),
+      onReply: (message) => composerRef.current?.startReply(message),
     }),
     [],
   );
@@ -36,7 +36,7 @@ export default function ChatPane({ chatId, sourceId, writeId }) {
         <MessageActionSheet
           message={actionMessage}
           onReply={handlers.onReply}
-          onEdit={(message) => composerRef.current.startEdit(message)}
+          onEdit={(message) => composerRef.current?.startEdit(message)}
           onShowReaders={chat.kind === "group" ? setReadersMessage : undefined}
           onClose={() => setActionMessage(null)}
         />

@@ -75,13 +75,19 @@ export default function MessageActionSheet({ message, onReply, onEdit, onShowRea
     onPress: () => showToast(t("chats.ownLanguage")),
   };
   const actions = [
-    { label: t("chats.reply"), icon: Reply, onPress: () => onReply(message) },
+    { label: t("chats.reply"), icon: Reply, isDeferred: true, onPress: () => onReply(message) },
     message.text !== "" && translateAction,
     message.text !== "" && { label: t("common.copy"), icon: Copy, onPress: copyText },
-    isOwn && { label: t("common.edit"), icon: Pencil, onPress: () => onEdit(message) },
+    isOwn && {
+      label: t("common.edit"),
+      icon: Pencil,
+      isDeferred: true,
+      onPress: () => onEdit(message),
+    },
     onShowReaders && {
       label: t("chats.seenBy"),
       icon: CheckCheck,
+      isDeferred: true,
       onPress: () => onShowReaders(message),
     },
     isOwn && {

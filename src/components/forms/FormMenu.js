@@ -41,6 +41,7 @@ export default function FormMenu({ form }) {
     },
     canHandOver && {
       icon: UserCheck,
+      isDeferred: true,
       label: t("forms.handOver"),
       onPress: () => setIsChoosingOwner(true),
     },

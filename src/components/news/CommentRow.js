@@ -31,7 +31,12 @@ function CommentMenu({ post, comment, onEdit }) {
     if (isConfirmed) await deleteComment(post.id, comment.id).catch(showErrorToast);
   }
 
-  const editAction = { label: t("common.edit"), icon: Pencil, onPress: () => onEdit(comment) };
+  const editAction = {
+    label: t("common.edit"),
+    icon: Pencil,
+    isDeferred: true,
+    onPress: () => onEdit(comment),
+  };
   const deleteAction = {
     label: t("common.delete"),
     icon: Trash,

@@ -80,6 +80,7 @@ export default function QuestionBuilder({ form, name, kinds }) {
           title={t("questions.addQuestion")}
           actions={kindOptions.map(({ value, ...action }) => ({
             ...action,
+            isDeferred: true,
             onPress: () => addQuestion(value),
           }))}
           onClose={() => setIsAdding(false)}

@@ -1,8 +1,11 @@
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import { ApiError } from "../../../common/errors";
 import { LOCAL_FILE_ERRORS } from "./errors";
 import { pickDocuments } from "./pickDocuments";
+
+const IOS_PICKER_DISMISSAL_MS = 700;
 
 const isAccepted = (accept, kind) => !accept || accept.includes(kind);
 const createAccessError = () => new ApiError(LOCAL_FILE_ERRORS.media_access_denied);
@@ -14,10 +17,27 @@ function readAssets({ assets }) {
   });
 }
 
+/**
+ * On iOS, expo-image-picker settles before its picker has slid away. A Modal that closes during
+ * that time dismisses the picker instead of itself, and then blocks the screen.
+ */
+async function waitForPickerDismissal() {
+  if (Platform.OS !== "ios") return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
+}
+
+async function runImagePicker(launchPicker, options) {
+  try {
+    return readAssets(await launchPicker(options));
+  } finally {
+    await waitForPickerDismissal();
+  }
+}
+
 async function launchCamera(mediaType) {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw createAccessError();
-  return readAssets(await ImagePicker.launchCameraAsync({ mediaTypes: [mediaType] }));
+  return runImagePicker(ImagePicker.launchCameraAsync, { mediaTypes: [mediaType] });
 }
 
 /** The system's photo picker shares only the selection, so no permission is requested first. */
@@ -27,13 +47,11 @@ async function pickPhotos({ accept, isMultiple }) {
     isAccepted(accept, "video") && "videos",
   ];
   try {
-    return readAssets(
-      await ImagePicker.launchImageLibraryAsync({
-        mediaTypes: mediaTypes.filter(Boolean),
-        allowsMultipleSelection: isMultiple,
-        shouldDownloadFromNetwork: true,
-      }),
-    );
+    return await runImagePicker(ImagePicker.launchImageLibraryAsync, {
+      mediaTypes: mediaTypes.filter(Boolean),
+      allowsMultipleSelection: isMultiple,
+      shouldDownloadFromNetwork: true,
+    });
   } catch (error) {
     throw /PERMISSION/.test(error.code) ? createAccessError() : error;
   }
