@@ -7,7 +7,7 @@ export const FLOATING_BUTTON_CLEARANCE = 88;
 /** A screen's main action, floating at the bottom end of its parent. */
 export default function FloatingButton(props) {
   return (
-    <View className="absolute bottom-4 end-4 rounded-full shadow-md shadow-scrim/30">
+    <View className="absolute bottom-4 end-4 rounded-full bg-surface shadow-md shadow-scrim/30">
       <Button {...props} />
     </View>
   );

@@ -9,7 +9,7 @@ function createRenderer(tone) {
   return function renderToast({ text1, isVisible }) {
     if (!isVisible) return null;
     return (
-      <View className="mx-4 max-w-[90%] rounded-2xl shadow-md shadow-scrim/30">
+      <View className="mx-4 max-w-[90%] rounded-2xl bg-surface shadow-md shadow-scrim/30">
         <Notice tone={tone} message={text1} />
       </View>
     );

@@ -14,8 +14,9 @@ const TURBINES =
 /** A plant among hills, drawn along the bottom of the sign-in screens. */
 export default function Landscape() {
   const colors = useColors();
+  // Without a maximum, Yoga derives the width from the minimum height and the aspect ratio.
   return (
-    <View aria-hidden className="aspect-[10] min-h-40 w-full">
+    <View aria-hidden className="aspect-[10] min-h-40 w-full max-w-full">
       <Svg width="100%" height="100%" viewBox="0 0 1600 160" preserveAspectRatio="xMidYMax slice">
         <Circle cx={920} cy={52} r={22} fill={colors.accent} opacity={0.35} />
         <Path d={FAR_HILLS} fill={colors.tint} />

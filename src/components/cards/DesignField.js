@@ -18,7 +18,7 @@ export default function DesignField({ label, value, onChange }) {
             key={design}
             role="radio"
             aria-checked={design === value}
-            className="w-1/3 gap-1 rounded-2xl p-1 md:w-1/6"
+            className="w-1/3 gap-1 rounded-2xl p-1 md:w-[16.66%]"
             onPress={() => onChange(design)}
           >
             <View

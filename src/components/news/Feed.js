@@ -40,7 +40,7 @@ export default function Feed({ channelId, emptyHint, bottomPadding }) {
       {newPostCount > 0 && (
         <View
           role="status"
-          className="absolute top-3 self-center rounded-full shadow-md shadow-scrim/30"
+          className="absolute top-3 self-center rounded-full bg-surface shadow-md shadow-scrim/30"
         >
           <Button
             isCompact
