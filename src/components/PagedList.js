@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isAccessError } from "../api/errors";
 import useIsOnline from "../hooks/useIsOnline";
+import { probeServer } from "../libs/connection";
 import AppText from "./AppText";
 import Button from "./Button";
 import QueryState from "./QueryState";
@@ -54,7 +55,8 @@ export default function PagedList({
 
   async function refreshItems() {
     setIsRefreshing(true);
-    await query.refetch();
+    // Offline, a refetch would stay paused until the connection returns.
+    await (isOnline ? query.refetch() : probeServer());
     setIsRefreshing(false);
   }
 
@@ -64,6 +66,7 @@ export default function PagedList({
       keyExtractor={getItemId}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshItems}

@@ -1,16 +1,16 @@
-import { openURL } from "expo-linking";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, Text } from "react-native";
 import { splitLinks } from "../../common/links";
 import { splitMentions } from "../../common/mentions";
 import { getTextDirection } from "../../common/text";
+import { openLink } from "../libs/openLink";
 import AppText from "./AppText";
 
 const NO_MENTIONS = [];
 
 function getLinkProps(url) {
-  if (Platform.OS !== "web") return { onPress: () => openURL(url) };
+  if (Platform.OS !== "web") return { onPress: () => openLink(url) };
   return { href: url, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } };
 }
 

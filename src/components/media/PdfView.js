@@ -1,9 +1,9 @@
-import { openURL } from "expo-linking";
 import Pdf from "react-native-pdf";
 import useColors from "../../hooks/useColors";
+import { openLink } from "../../libs/openLink";
 
 function openWebLink(url) {
-  if (/^https?:\/\//i.test(url)) openURL(url);
+  if (/^https?:\/\//i.test(url)) openLink(url);
 }
 
 /** The pages of the local PDF at `uri`. */

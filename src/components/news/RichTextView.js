@@ -1,10 +1,10 @@
-import { openURL } from "expo-linking";
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useReducer, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { WebView } from "react-native-webview";
 import { extractImageIds, LINK_PATTERN, replaceImageSources } from "../../../common/richText";
 import useColors from "../../hooks/useColors";
 import { loadImageUrl } from "../../libs/news/imageUrl";
+import { openLink } from "../../libs/openLink";
 import createRichTextCss from "./richTextCss";
 
 // A web view ignores the app's certificate pins, so its page may make no request at all.
@@ -45,6 +45,8 @@ export default function RichTextView({ html, onImagePress }) {
   const { fontScale } = useWindowDimensions();
   const webViewRef = useRef(null);
   const [height, setHeight] = useState(INITIAL_HEIGHT);
+  // The system ends a web view's process under memory pressure, which leaves the view blank.
+  const [restartCount, restartWebView] = useReducer((count) => count + 1, 0);
   const source = useMemo(
     () => ({ html: buildPage(html, createRichTextCss(colors, fontScale)) }),
     [colors, fontScale, html],
@@ -60,13 +62,14 @@ export default function RichTextView({ html, onImagePress }) {
   function handleMessage(event) {
     const message = JSON.parse(event.nativeEvent.data);
     if (message.height) setHeight(message.height);
-    else if (LINK_PATTERN.test(message.url ?? "")) openURL(message.url);
+    else if (LINK_PATTERN.test(message.url ?? "")) openLink(message.url);
     else if (message.mediaId) onImagePress(message.mediaId);
   }
 
   return (
     <View style={{ height }}>
       <WebView
+        key={restartCount}
         ref={webViewRef}
         testID="post-body"
         source={source}
@@ -75,6 +78,8 @@ export default function RichTextView({ html, onImagePress }) {
         injectedJavaScript={PAGE_SCRIPT}
         onMessage={handleMessage}
         onLoadEnd={insertImages}
+        onContentProcessDidTerminate={restartWebView}
+        onRenderProcessGone={restartWebView}
         scrollEnabled={false}
         allowsLinkPreview={false}
         textZoom={100}

@@ -16,7 +16,14 @@ export default [
     component: ChatsScreen,
     tab: { icon: MessageCircle, labelKey: "tabs.chats", useBadgeCount: useUnreadMessageCount },
   },
-  { name: "Chat", path: "chats/:id", parent: "Chats", component: ChatsScreen },
+  {
+    name: "Chat",
+    path: "chats/:id",
+    parent: "Chats",
+    component: ChatsScreen,
+    // iOS 26 goes back on a swipe anywhere on the screen, which would take the swipe to reply.
+    options: { fullScreenGestureEnabled: false },
+  },
   createRoute("NewChat", "chats/new"),
   createRoute("NewGroupChat", "chats/new-group"),
   createRoute("DirectChat", "chats/with/:userId"),
