@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setItemAsync } from "expo-secure-store";
 import { loadCredentials } from "../../src/libs/credentials";
 import { IDLE_TIMEOUT_MS, WARNING_DURATION_MS } from "../../src/libs/idleTimer";
 import { createEmail, NEW_PASSWORD } from "../server/auth/fixtures";
@@ -40,6 +41,12 @@ test("a temporary password must be replaced before the tabs show", async () => {
   await signIn(user);
   await fillField("New password", NEW_PASSWORD);
   await pressButton("Save password");
+  expect(await screen.findByRole("tab", { name: /^More/ })).toBeOnTheScreen();
+});
+
+test("unreadable stored credentials still allow signing in", async () => {
+  await setItemAsync("everyhand.credentials", "{");
+  await signIn(await createUser());
   expect(await screen.findByRole("tab", { name: /^More/ })).toBeOnTheScreen();
 });
 

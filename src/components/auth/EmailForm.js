@@ -3,7 +3,7 @@ import { useEmailForm } from "../../hooks/auth/recoveryEmail";
 import Button from "../Button";
 import FormError from "../FormError";
 import FormField from "../FormField";
-import PasswordField from "../PasswordField";
+import CurrentPasswordField from "./CurrentPasswordField";
 
 /** Asks for an address, initially `email`, and sends a code to it. */
 export default function EmailForm({ email, onRequested }) {
@@ -22,15 +22,7 @@ export default function EmailForm({ email, onRequested }) {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("currentPassword")}
       />
-      <FormField
-        form={form}
-        name="currentPassword"
-        component={PasswordField}
-        label={t("auth.currentPassword")}
-        autoComplete="current-password"
-        enterKeyHint="send"
-        onSubmitEditing={submitForm}
-      />
+      <CurrentPasswordField form={form} enterKeyHint="send" onSubmitEditing={submitForm} />
       <FormError form={form} />
       <Button
         label={t("auth.sendCode")}

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 import usePasswordForm from "../../hooks/auth/usePasswordForm";
 import Button from "../Button";
 import FormError from "../FormError";
-import FormField from "../FormField";
-import PasswordField from "../PasswordField";
+import CurrentPasswordField from "./CurrentPasswordField";
 import NewPasswordField from "./NewPasswordField";
 
 /** Changes the password. It asks for the current one unless `currentPassword` is given. */
@@ -13,12 +12,8 @@ export default function PasswordForm({ currentPassword, onChanged }) {
   return (
     <>
       {!currentPassword && (
-        <FormField
+        <CurrentPasswordField
           form={form}
-          name="currentPassword"
-          component={PasswordField}
-          label={t("auth.currentPassword")}
-          autoComplete="current-password"
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus("newPassword")}
         />

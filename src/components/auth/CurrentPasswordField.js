@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import FormField from "../FormField";
+import PasswordField from "../PasswordField";
+
+/** The field `currentPassword` of a form. */
+export default function CurrentPasswordField(props) {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      name="currentPassword"
+      component={PasswordField}
+      label={t("auth.currentPassword")}
+      autoComplete="current-password"
+      {...props}
+    />
+  );
+}
