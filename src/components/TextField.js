@@ -38,11 +38,14 @@ export default function TextField({
             "border bg-field font-regular text-[16px] text-content",
             multiline ? "min-h-28 rounded-3xl py-3" : "min-h-12 rounded-full",
             error ? "border-danger" : "border-border",
-            // Unlike Text, TextInput does not mirror its alignment with the layout.
-            i18n.dir() === "rtl" && "text-right",
           )}
-          // In browsers, ps- and pe- classes would follow the direction of the typed text.
-          style={{ paddingStart: icon ? 44 : 16, paddingEnd: endControl ? 48 : 16 }}
+          style={{
+            // In browsers, ps- and pe- classes would follow the direction of the typed text.
+            paddingStart: icon ? 44 : 16,
+            paddingEnd: endControl ? 48 : 16,
+            // Unlike Text, TextInput does not mirror its alignment with the layout.
+            textAlign: i18n.dir() === "rtl" ? "right" : undefined,
+          }}
           {...inputProps}
         />
         {icon && (
