@@ -1,6 +1,7 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../AppText";
+import FormScrollView from "../FormScrollView";
 import KeyboardArea from "../KeyboardArea";
 import Logo from "../Logo";
 import Landscape from "./Landscape";
@@ -12,7 +13,7 @@ export default function AuthLayout({ title, titleVariant = "title", hint, childr
   return (
     <KeyboardArea>
       <View role="main" className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        <FormScrollView contentContainerStyle={{ flexGrow: 1 }}>
           <View className="items-end px-4 pt-2">
             <LanguageButton />
           </View>
@@ -31,7 +32,7 @@ export default function AuthLayout({ title, titleVariant = "title", hint, childr
             {children}
           </View>
           <Landscape />
-        </ScrollView>
+        </FormScrollView>
       </View>
     </KeyboardArea>
   );
