@@ -13,6 +13,8 @@ import { connectRedis } from "./lib/redis.js";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
+// With Node's default of 511, the kernel drops connections when all apps reconnect at once.
+const LISTEN_BACKLOG = 4096;
 const HTTP_OPTIONS = {
   // Node's five minutes would cut off a 100 MB upload on a slow link.
   requestTimeout: 2 * 60 * 60_000,
@@ -62,7 +64,7 @@ export async function startServer(entryServices) {
   const httpServer = await createHttpServer(settings.tls, app);
   realtime.io.attach(httpServer);
   await jobs.start();
-  await once(httpServer.listen(settings.port, settings.host), "listening");
+  await once(httpServer.listen(settings.port, settings.host, LISTEN_BACKLOG), "listening");
   const stopWatchingLocks = await watchProcessLocks(database, logger, realtime.resyncSockets);
 
   async function stop() {
