@@ -39,7 +39,7 @@ async function openSession({ user, ...session }) {
   store.dispatch(sessionOpened(session));
 }
 
-async function closeSession({ keepsUnsentInput }) {
+async function closeSession({ keepsUnsentInput, hasExpired }) {
   const { session } = store.getState();
   if (session.status !== "signedIn") return;
   store.dispatch(sessionClosing());
@@ -58,13 +58,13 @@ async function closeSession({ keepsUnsentInput }) {
       await Promise.all([getUserStore(name, session).clear(), getFileStore(name, session).clear()]);
     }
   } finally {
-    store.dispatch(sessionClosed());
+    store.dispatch(sessionClosed({ hasExpired }));
   }
 }
 
 /** Closes a session that the server has ended. Unsent writes wait for the same user. */
 export function expireSession() {
-  return closeSession({ keepsUnsentInput: true });
+  return closeSession({ keepsUnsentInput: true, hasExpired: true });
 }
 
 /** Opens the stored session at launch, without waiting for the network. */

@@ -48,12 +48,13 @@ test("the browser's Back button returns to the previous screen", async () => {
   await expectText(page, "Sign out");
 });
 
-test("a revoked session returns to sign-in", async () => {
+test("a revoked session returns to sign-in and says so", async () => {
   const user = await server.createUser();
   const page = await openPage({ user, path: "more" });
   await expectText(page, "Sign out");
   await user.post("/auth/logout");
   await expectText(page, "Keep me signed in");
+  await expectText(page, "You were signed out. If you cannot sign in again, ask your admin.");
 });
 
 test("signing out wipes the offline copy", async () => {

@@ -16,7 +16,7 @@ const sessionSlice = createSlice({
       state.token = token;
     },
     sessionClosing: () => ({ ...SIGNED_OUT, status: "closing" }),
-    sessionClosed: () => SIGNED_OUT,
+    sessionClosed: (state, { payload }) => ({ ...SIGNED_OUT, hasExpired: payload?.hasExpired }),
   },
 });
 

@@ -1,16 +1,19 @@
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import AuthLayout from "../../components/auth/AuthLayout";
 import UsernameField from "../../components/auth/UsernameField";
 import Button from "../../components/Button";
 import ChoiceRow from "../../components/ChoiceRow";
 import FormError from "../../components/FormError";
 import FormField from "../../components/FormField";
+import Notice from "../../components/Notice";
 import PasswordField from "../../components/PasswordField";
 import useSignInForm from "../../hooks/auth/useSignInForm";
 
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { form, submitForm } = useSignInForm(route.params?.username);
+  const hasSessionExpired = useSelector(({ session }) => session.hasExpired);
 
   function openPasswordReset() {
     navigation.navigate("ForgotPassword", { username: form.getValues("username") });
@@ -18,6 +21,7 @@ export default function SignInScreen({ navigation, route }) {
 
   return (
     <AuthLayout title="Everyhand" titleVariant="display" hint={t("auth.signInHint")}>
+      {hasSessionExpired && <Notice message={t("auth.sessionEnded")} />}
       <UsernameField
         form={form}
         enterKeyHint="next"
