@@ -180,3 +180,16 @@ test("an event downloads as a calendar file", async () => {
   assert.match(download.suggestedFilename(), /\.ics$/);
   assert.match(await readFile(await download.path(), "utf8"), /^SUMMARY:Prüfung 1\/2\r$/m);
 });
+
+test("after booking, the calendar shows the booked day", async () => {
+  const { name: resourceName } = await createResource(admin, { name: "Training room" });
+  const page = await openPage({ user: admin, path: "planner?day=2026-01-05" });
+  await fillBookingForm(page, {
+    ...FORM_SLOT,
+    day: "2026-09-14",
+    title: "Induction",
+    resourceName,
+  });
+  await clickButton(page, "Book");
+  await expectText(page, "Induction");
+});

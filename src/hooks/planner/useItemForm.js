@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { timestampSchema } from "../../../common/validation";
-import { toDay } from "../../helpers/planner/days";
+import { getDayRange, toDay } from "../../helpers/planner/days";
 import { getDefaultSlot } from "../../helpers/planner/slots";
 import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";
@@ -35,11 +35,18 @@ export default function useItemForm({ type, schema, item, emptyValues }) {
   );
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
+  /** A calendar below the form turns to `day`, so that the saved item is in view. */
+  function closeForm(day) {
+    const isAboveCalendar = navigation.getState().routes.at(-2)?.name === "Planner";
+    if (isAboveCalendar) navigation.popTo("Planner", { day }, { merge: true });
+    else navigation.goBack();
+  }
+
   async function saveValues(values, displayFields) {
     const outcome = await saveItem({ type, original, values, displayFields, refusedWrite });
     showWriteToast(outcome, t("common.saved"));
     allowLeaving();
-    navigation.goBack();
+    closeForm(getDayRange(values).firstDay);
   }
 
   return { form, refusedWrite, saveValues };
