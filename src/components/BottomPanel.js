@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useColors from "../hooks/useColors";
+import ModalToastHost from "./ModalToastHost";
 import SheetHeader from "./SheetHeader";
 import { TextInputContext } from "./TextField";
 
@@ -32,6 +33,7 @@ function SheetContainer({ children }) {
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
+        <ModalToastHost />
       </GestureHandlerRootView>
     </KeyboardAvoidingView>
   );

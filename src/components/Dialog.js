@@ -1,6 +1,7 @@
 import { Modal, ScrollView, View } from "react-native";
 import { joinClasses } from "../helpers/classNames";
 import KeyboardArea from "./KeyboardArea";
+import ModalToastHost from "./ModalToastHost";
 import SheetHeader from "./SheetHeader";
 
 /** A modal panel, open while mounted: centred, or along the bottom edge when `isDocked`. */
@@ -44,6 +45,7 @@ export default function Dialog({ title, onClose, isTall, isDocked, children }) {
           </View>
         </View>
       </KeyboardArea>
+      <ModalToastHost />
     </Modal>
   );
 }

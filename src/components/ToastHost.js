@@ -23,11 +23,5 @@ const RENDERERS = {
 };
 
 export default function ToastHost() {
-  return (
-    <Toast
-      config={RENDERERS}
-      topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
-      visibilityTime={2500}
-    />
-  );
+  return <Toast config={RENDERERS} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }

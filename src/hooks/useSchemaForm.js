@@ -26,7 +26,9 @@ export default function useSchemaForm(schema, defaultValues) {
     const ownFields = Object.entries(error.details?.fields ?? {}).filter(
       ([path]) => get(form.getValues(), path) !== undefined,
     );
-    for (const [path, fieldError] of ownFields) form.setError(path, toFormError(fieldError));
+    for (const [index, [path, fieldError]] of ownFields.entries()) {
+      form.setError(path, toFormError(fieldError), { shouldFocus: index === 0 });
+    }
     if (ownFields.length === 0) {
       form.setError("root", { type: error.code, message: describeError(error) });
     }

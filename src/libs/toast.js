@@ -3,10 +3,21 @@ import Toast from "react-native-toast-message";
 import { describeError } from "../helpers/errorText";
 import { i18n } from "./i18n";
 
+const VISIBILITY_MS = 2500;
 const ERROR_VISIBILITY_MS = 6000;
 
-function presentToast(type, message, options) {
-  Toast.show({ type, text1: message, ...options });
+let currentToast = null;
+
+/** Shows the current toast, for the rest of its time, in the ToastHost that was mounted last. */
+export function showCurrentToast() {
+  const visibilityTime = (currentToast?.expiresAt ?? 0) - Date.now();
+  if (visibilityTime <= 0) return;
+  Toast.show({ type: currentToast.type, text1: currentToast.message, visibilityTime });
+}
+
+function presentToast(type, message, visibilityMs = VISIBILITY_MS) {
+  currentToast = { type, message, expiresAt: Date.now() + visibilityMs };
+  showCurrentToast();
   // The roles "status" and "alert" are live regions only in browsers.
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -16,7 +27,7 @@ export function showToast(message) {
 }
 
 export function showErrorToast(error) {
-  presentToast("error", describeError(error), { visibilityTime: ERROR_VISIBILITY_MS });
+  presentToast("error", describeError(error), ERROR_VISIBILITY_MS);
 }
 
 /** Confirms the outcome of `submitWrite`. A write that is still queued is never called done. */

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { answerSurvey, createSurvey, SURVEY_QUESTIONS } from "../server/surveys/fixtures.js";
 import { clickButton, expectNoText, expectText } from "../support/browser.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 const { server, openPage } = await startBrowserSuite();
 
@@ -165,4 +166,12 @@ test("anonymous results show the rate, the charts and why some answers are missi
   await expectText(page, "6 of 8 answered");
   await expectText(page, /^Answers shown: 3 of 6\. So that nobody can be recognised/);
   await expectText(page, "3 · 100%");
+});
+
+test("sending scrolls to a required question that has no answer", async () => {
+  const { employee, path } = await createScenario();
+  const page = await openPage({ user: employee, path });
+  await clickButton(page, "Send answers");
+  const question = page.getByRole("heading", { name: "Which shift?" });
+  await waitUntil(async () => (await question.boundingBox()).y > 0);
 });

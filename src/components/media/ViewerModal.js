@@ -1,9 +1,9 @@
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ToastHost from "../ToastHost";
+import ModalToastHost from "../ModalToastHost";
 import ViewerHeader from "./ViewerHeader";
 
-/** A full-screen view of `file`, open while mounted. A Modal covers the app's own ToastHost. */
+/** A full-screen view of `file`, open while mounted. */
 export default function ViewerModal({ file, subtitle, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
@@ -16,7 +16,7 @@ export default function ViewerModal({ file, subtitle, onClose, children }) {
       <View className="flex-1 bg-scrim" style={{ paddingBottom: insets.bottom }}>
         <ViewerHeader file={file} subtitle={subtitle} onClose={onClose} />
         {children}
-        <ToastHost />
+        <ModalToastHost />
       </View>
     </Modal>
   );
