@@ -5,12 +5,12 @@ import Icon from "./Icon";
 import LabelWithHint from "./LabelWithHint";
 import Touchable from "./Touchable";
 
-export function ChoiceMark({ isChecked, isSquare }) {
+export function ChoiceMark({ isChecked, isRadio }) {
   return (
     <View
       className={joinClasses(
         "h-6 w-6 items-center justify-center border-2",
-        isSquare ? "rounded-md" : "rounded-full",
+        isRadio ? "rounded-full" : "rounded-md",
         isChecked ? "border-brand bg-brand" : "border-outline",
       )}
     >
@@ -26,7 +26,6 @@ export default function ChoiceRow({
   value,
   onChange,
   role = "checkbox",
-  isSquare,
   disabled,
   className,
 }) {
@@ -40,7 +39,7 @@ export default function ChoiceRow({
       onPress={() => onChange(!value)}
       className={joinClasses("min-h-11 flex-row items-center gap-3 rounded-xl py-1.5", className)}
     >
-      <ChoiceMark isChecked={value} isSquare={isSquare} />
+      <ChoiceMark isChecked={value} isRadio={role === "radio"} />
       <LabelWithHint label={label} hint={hint} variant="body" />
     </Touchable>
   );

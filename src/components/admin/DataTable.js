@@ -36,7 +36,7 @@ export function CheckboxCell({ label, isChecked, onChange }) {
       className="h-11 w-11 items-center justify-center rounded-xl"
       onPress={() => onChange(!isChecked)}
     >
-      <ChoiceMark isSquare isChecked={isChecked} />
+      <ChoiceMark isChecked={isChecked} />
     </Touchable>
   );
 }

@@ -19,7 +19,6 @@ export default function ChoiceInput({ question, label, getText, value, onChange,
           <ChoiceRow
             key={index}
             role={isMultiple ? "checkbox" : "radio"}
-            isSquare={isMultiple}
             label={getText(option)}
             value={isMultiple ? value.includes(option) : value === option}
             onChange={() => toggleOption(option)}

@@ -8,6 +8,7 @@ import EmptyState from "../../components/EmptyState";
 import Header from "../../components/Header";
 import NotificationBell from "../../components/notifications/NotificationBell";
 import Screen from "../../components/Screen";
+import SearchButton from "../../components/search/SearchButton";
 import { END_BORDER } from "../../constants/borders";
 import useLayout from "../../hooks/useLayout";
 
@@ -36,11 +37,17 @@ export default function ChatsScreen({ navigation, route }) {
       </Screen>
     );
   }
+  // Back would only lead to the list that is already in view.
+  const isAboveList = navigation.getState().routes.at(-2)?.name === "Chats";
   return (
     <Screen title={title} hasHeader={false}>
       <View className="flex-1 flex-row">
         <View className="w-[380px] border-border" style={END_BORDER}>
-          <Header title={title} end={<NotificationBell />} />
+          <Header
+            title={title}
+            start={isAboveList ? <SearchButton /> : undefined}
+            end={<NotificationBell />}
+          />
           {list}
         </View>
         <View className="flex-1">

@@ -1,5 +1,6 @@
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
+import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import LoadingState from "../../components/LoadingState";
 import PostForm from "../../components/news/postEditor/PostForm";
@@ -7,10 +8,12 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import useChannels from "../../hooks/news/useChannels";
 import useEditSession from "../../hooks/news/useEditSession";
+import { useHasRole } from "../../hooks/people/useCurrentUser";
 
-export default function PostEditorScreen({ route }) {
+export default function PostEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const postId = route.params?.id;
+  const isAdmin = useHasRole("admin");
   const channelsQuery = useChannels();
   const { query: postQuery, session, restartSession } = useEditSession(postId);
   const channels = channelsQuery.data?.filter((channel) => channel.canPublish);
@@ -33,7 +36,15 @@ export default function PostEditorScreen({ route }) {
           icon={Lock}
           title={t("news.editor.noChannel")}
           hint={t("news.editor.noChannelHint")}
-        />
+        >
+          {isAdmin && (
+            <Button
+              variant="secondary"
+              label={t("admin.channels")}
+              onPress={() => navigation.navigate("AdminChannels")}
+            />
+          )}
+        </EmptyState>
       </Screen>
     );
   }
