@@ -7,6 +7,7 @@ import useIsOnline from "../hooks/useIsOnline";
 import { probeServer } from "../libs/connection";
 import AppText from "./AppText";
 import Button from "./Button";
+import ListCell from "./ListCell";
 import QueryState from "./QueryState";
 import Spinner from "./Spinner";
 
@@ -62,6 +63,7 @@ export default function PagedList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={isAccessError(query.error) ? [] : items}
       keyExtractor={getItemId}
       renderItem={renderRow}

@@ -14,7 +14,9 @@ body {
   font-synthesis: none;
 }
 
-body :focus-visible {
+/* A date or time input does not match :focus-visible while its picker button has the focus. */
+body :focus-visible,
+body input:focus-within {
   outline: 2px solid rgb(var(--color-brand));
   outline-offset: -2px;
 }

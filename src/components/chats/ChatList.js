@@ -15,6 +15,11 @@ export default function ChatList({ selectedId, onSelect }) {
   const { query, chats } = useChatList();
   return (
     <View className="flex-1">
+      <FloatingButton
+        icon={MessageCirclePlus}
+        label={t("chats.newChat")}
+        onPress={() => navigation.navigate("NewChat")}
+      />
       <PagedList
         query={query}
         items={chats}
@@ -29,11 +34,6 @@ export default function ChatList({ selectedId, onSelect }) {
         renderItem={(chat) => (
           <ChatRow chat={chat} isSelected={chat.id === selectedId} onPress={() => onSelect(chat)} />
         )}
-      />
-      <FloatingButton
-        icon={MessageCirclePlus}
-        label={t("chats.newChat")}
-        onPress={() => navigation.navigate("NewChat")}
       />
     </View>
   );

@@ -9,6 +9,7 @@ import AppText from "../AppText";
 import Button from "../Button";
 import CountBadge from "../CountBadge";
 import IconButton from "../IconButton";
+import ListCell from "../ListCell";
 
 const TARGET_VIEW_POSITION = 0.3;
 
@@ -79,6 +80,7 @@ export default function MessageList({
   return (
     <View className="flex-1" onLayout={handleLayout}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         testID="messages"
         data={rows}

@@ -36,6 +36,11 @@ export default function CardsScreen({ navigation, route }) {
         value={box}
         onChange={(value) => navigation.setParams({ box: value })}
       />
+      <FloatingButton
+        icon={Plus}
+        label={t("cards.compose")}
+        onPress={() => navigation.navigate("NewCard")}
+      />
       <PagedList
         key={box}
         isFullWidth
@@ -53,11 +58,6 @@ export default function CardsScreen({ navigation, route }) {
             hint={t("cards.emptyHint")}
           />
         }
-      />
-      <FloatingButton
-        icon={Plus}
-        label={t("cards.compose")}
-        onPress={() => navigation.navigate("NewCard")}
       />
     </Screen>
   );

@@ -72,8 +72,8 @@ export default function LibraryScreen({ navigation }) {
             {() => (
               <DropZone disabled={!isEditor || !folder} onFiles={uploadFiles}>
                 <LibraryToolbar filters={filters} />
-                <LibraryList tree={folderTree.tree} filters={filters} />
                 {isEditor && mainButton}
+                <LibraryList tree={folderTree.tree} filters={filters} />
               </DropZone>
             )}
           </FolderState>

@@ -23,7 +23,6 @@ export default function FormsScreen({ navigation, route }) {
         value={view}
         onChange={(value) => navigation.setParams({ view: value })}
       />
-      {view === "sent" ? <SentEntryList /> : <FormList />}
       {isEditor && view === "forms" && (
         <FloatingButton
           icon={Plus}
@@ -31,6 +30,7 @@ export default function FormsScreen({ navigation, route }) {
           onPress={() => navigation.navigate("FormEditor")}
         />
       )}
+      {view === "sent" ? <SentEntryList /> : <FormList />}
     </Screen>
   );
 }

@@ -31,6 +31,11 @@ export default function MyPostsScreen({ navigation, route }) {
         value={state}
         onChange={(value) => navigation.setParams({ state: value })}
       />
+      <FloatingButton
+        icon={PenLine}
+        label={t("news.newPost")}
+        onPress={() => navigation.navigate("PostEditor")}
+      />
       <PagedList
         key={state}
         query={query}
@@ -38,11 +43,6 @@ export default function MyPostsScreen({ navigation, route }) {
         empty={<EmptyState icon={Files} title={t("news.noPosts")} hint={t("news.noPostsHint")} />}
         renderItem={renderPost}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
-      />
-      <FloatingButton
-        icon={PenLine}
-        label={t("news.newPost")}
-        onPress={() => navigation.navigate("PostEditor")}
       />
     </Screen>
   );

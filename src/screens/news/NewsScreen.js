@@ -48,12 +48,6 @@ export default function NewsScreen({ navigation, route }) {
           onChange={selectChannel}
         />
       )}
-      <Feed
-        key={channelId}
-        channelId={channelId}
-        emptyHint={isEditor ? t("news.emptyHintForEditors") : t("news.emptyHint")}
-        bottomPadding={isEditor ? FLOATING_BUTTON_CLEARANCE : undefined}
-      />
       {isEditor && (
         <FloatingButton
           icon={PenLine}
@@ -61,6 +55,12 @@ export default function NewsScreen({ navigation, route }) {
           onPress={() => navigation.navigate("PostEditor")}
         />
       )}
+      <Feed
+        key={channelId}
+        channelId={channelId}
+        emptyHint={isEditor ? t("news.emptyHintForEditors") : t("news.emptyHint")}
+        bottomPadding={isEditor ? FLOATING_BUTTON_CLEARANCE : undefined}
+      />
     </Screen>
   );
 }

@@ -56,16 +56,16 @@ export default function PlannerScreen({ navigation }) {
     <Screen title={t("tabs.planner")} end={headerEnd}>
       <CalendarToolbar calendar={calendar} isLoading={loadState === "loading"} />
       <LoadNotice loadState={loadState} onRetry={retryLoad} className="m-2" />
-      {calendar.view === "month" ? (
-        <MonthView calendar={calendar} items={items} isComplete={loadState === "complete"} />
-      ) : (
-        <TimeGrid calendar={calendar} items={items} onPressSlot={startBooking} />
-      )}
       <FloatingButton
         icon={Plus}
         label={t("planner.newBooking")}
         onPress={() => startBooking(getDefaultSlot(day))}
       />
+      {calendar.view === "month" ? (
+        <MonthView calendar={calendar} items={items} isComplete={loadState === "complete"} />
+      ) : (
+        <TimeGrid calendar={calendar} items={items} onPressSlot={startBooking} />
+      )}
     </Screen>
   );
 }

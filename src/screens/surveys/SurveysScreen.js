@@ -38,6 +38,13 @@ export default function SurveysScreen({ navigation, route }) {
         value={filter.value}
         onChange={(value) => navigation.setParams({ filter: value })}
       />
+      {isEditor && (
+        <FloatingButton
+          icon={Plus}
+          label={t("surveys.newSurvey")}
+          onPress={() => navigation.navigate("SurveyEditor")}
+        />
+      )}
       <PagedList
         query={query}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
@@ -49,13 +56,6 @@ export default function SurveysScreen({ navigation, route }) {
           <SurveyCard survey={survey} queuedResponse={queuedResponses.get(survey.id)} />
         )}
       />
-      {isEditor && (
-        <FloatingButton
-          icon={Plus}
-          label={t("surveys.newSurvey")}
-          onPress={() => navigation.navigate("SurveyEditor")}
-        />
-      )}
     </Screen>
   );
 }
