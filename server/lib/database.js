@@ -5,6 +5,14 @@ import pg from "pg";
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.url));
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
+// A closed connection loses its prepared statements, and pg's default closes it after 10 seconds.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+const SESSION_SETTINGS = [
+  // JIT compilation takes longer than any of our statements runs.
+  "jit=off",
+  // The default of 4 assumes a spinning disk, and makes lists sort all rows instead of using an index.
+  "random_page_cost=1.1",
+];
 
 // Counts and sequence numbers are int8 in SQL and stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -59,8 +67,8 @@ export function connectDatabase(databaseUrl, logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     application_name: "everyhand",
-    // JIT compilation takes longer than any of our statements runs.
-    options: "-c jit=off",
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   const logConnectionError = (error) => logger.warn({ err: error }, "Database connection lost");
   // An "error" event without a listener ends the process. The pool covers idle clients only.
