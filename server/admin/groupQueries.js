@@ -1,19 +1,15 @@
 const MAX_EMBEDDED_MEMBER_IDS = 5000;
 
-const GROUP_COLUMNS = `
-  id, name, is_everyone,
-  (SELECT count(*) FROM group_members
-   WHERE group_id = groups.id
-     AND user_id NOT IN (SELECT id FROM users WHERE deactivated_at IS NOT NULL)) AS member_count`;
+const GROUP_COLUMNS = "id, name, is_everyone, member_count";
 
 // Everyone first, then by name. The subquery keeps the counts to the rows of one page.
 const FROM_GROUP_PAGE = `
   FROM (SELECT * FROM groups
-        WHERE fold_text(name) LIKE contains_pattern($1)
+        WHERE search_name LIKE contains_pattern($1)
           AND ($2::boolean IS NULL
-               OR (NOT is_everyone, fold_text(name), id) > (NOT $2, fold_text($3), $4))
-        ORDER BY NOT is_everyone, fold_text(name), id LIMIT $5) groups
-  ORDER BY NOT is_everyone, fold_text(name), id`;
+               OR (NOT is_everyone, search_name, id) > (NOT $2, fold_text($3), $4))
+        ORDER BY NOT is_everyone, search_name, id LIMIT $5) groups
+  ORDER BY NOT is_everyone, search_name, id`;
 
 export function listGroups(database, { search, page }) {
   return database.queryRows(`SELECT ${GROUP_COLUMNS} ${FROM_GROUP_PAGE}`, [

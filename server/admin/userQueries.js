@@ -32,7 +32,7 @@ const HAS_NEVER_SIGNED_IN = "first_signed_in_at IS NULL AND deactivated_at IS NU
 
 const FROM_FILTERED_USERS = `
   ${FROM_USERS}
-    AND ($1 = '' OR name_matches(search_name, $1) OR fold_text(username) LIKE contains_pattern($1))
+    AND ($1 = '' OR name_matches(search_name, $1) OR search_username LIKE contains_pattern($1))
     AND ($2::text[] IS NULL OR role = ANY($2))
     AND ($3::text IS NULL OR $3 = ${STATUS} OR ($3 = 'neverSignedIn' AND ${HAS_NEVER_SIGNED_IN}))
     AND ($4::uuid IS NULL OR id IN (SELECT user_id FROM group_members WHERE group_id = $4))`;
@@ -41,10 +41,12 @@ const toFilterValues = ({ q, role, status, groupId }) => [q, role, status, group
 
 /** Lists by name. `page.after` is `[displayName, id]`. */
 export function listUsers(database, filter, page) {
+  // A search sorts its matches. Those of "zoe" would come last in a scan of the name index.
+  const sortKey = filter.q ? "search_name || ''" : "search_name";
   return database.queryRows(
     `SELECT ${USER_COLUMNS} ${FROM_FILTERED_USERS}
        AND ($5::text IS NULL OR (search_name, id) > (fold_text($5), $6))
-     ORDER BY search_name, id LIMIT $7`,
+     ORDER BY ${sortKey}, id LIMIT $7`,
     [...toFilterValues(filter), ...page.after, page.fetchCount],
   );
 }

@@ -48,6 +48,7 @@ CREATE TABLE users (
   company_id uuid NOT NULL REFERENCES companies,
   username text NOT NULL,
   username_key text NOT NULL GENERATED ALWAYS AS (fold_username(username)) STORED UNIQUE,
+  search_username text NOT NULL GENERATED ALWAYS AS (fold_text(username)) STORED,
   display_name text NOT NULL,
   search_name text NOT NULL GENERATED ALWAYS AS (fold_text(display_name)) STORED,
   photo_id uuid,
@@ -71,7 +72,10 @@ CREATE INDEX users_name_trigrams ON users USING gin (search_name gin_trgm_ops);
 CREATE TABLE groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
-  is_everyone boolean NOT NULL DEFAULT false
+  search_name text NOT NULL GENERATED ALWAYS AS (fold_text(name)) STORED,
+  is_everyone boolean NOT NULL DEFAULT false,
+  -- The active members. Triggers maintain it, so that no list has to count a whole company.
+  member_count integer NOT NULL DEFAULT 0
 );
 CREATE UNIQUE INDEX groups_name_key ON groups (fold_username(name));
 CREATE UNIQUE INDEX groups_single_everyone ON groups (is_everyone) WHERE is_everyone;
@@ -93,6 +97,46 @@ BEGIN
 END $$;
 CREATE TRIGGER users_join_everyone AFTER INSERT ON users
   REFERENCING NEW TABLE AS new_users EXECUTE FUNCTION add_users_to_everyone();
+
+CREATE FUNCTION recount_members(group_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  -- A statement of its own, so that the count sees what the previous holder of the lock committed.
+  PERFORM FROM groups WHERE id = ANY(group_ids) ORDER BY id FOR NO KEY UPDATE;
+  UPDATE groups SET member_count = (
+    SELECT count(*) FROM group_members
+    WHERE group_id = groups.id
+      AND user_id NOT IN (SELECT id FROM users WHERE deactivated_at IS NOT NULL))
+  WHERE id = ANY(group_ids);
+END $$;
+
+CREATE FUNCTION recount_changed_groups() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM recount_members(ARRAY(SELECT DISTINCT group_id FROM changed_members));
+  RETURN NULL;
+END $$;
+CREATE TRIGGER group_members_count_inserts AFTER INSERT ON group_members
+  REFERENCING NEW TABLE AS changed_members EXECUTE FUNCTION recount_changed_groups();
+CREATE TRIGGER group_members_count_deletes AFTER DELETE ON group_members
+  REFERENCING OLD TABLE AS changed_members EXECUTE FUNCTION recount_changed_groups();
+
+CREATE FUNCTION recount_all_groups() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM recount_members(ARRAY(SELECT id FROM groups));
+  RETURN NULL;
+END $$;
+CREATE TRIGGER users_count_deactivations AFTER UPDATE OF deactivated_at ON users
+  EXECUTE FUNCTION recount_all_groups();
+
+-- The number of active users in any of `group_ids`.
+CREATE FUNCTION count_audience(group_ids uuid[]) RETURNS integer LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN coalesce(
+    (SELECT member_count FROM groups
+     WHERE id = ANY(group_ids) AND (is_everyone OR cardinality(group_ids) = 1)),
+    (SELECT count(DISTINCT user_id) FROM group_members
+     WHERE group_id = ANY(group_ids)
+       AND user_id NOT IN (SELECT id FROM users WHERE deactivated_at IS NOT NULL)));
+END $$;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

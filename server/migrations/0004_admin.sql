@@ -16,6 +16,6 @@ CREATE TABLE audit_entries (
 );
 CREATE INDEX audit_entries_by_user ON audit_entries USING gin (user_ids);
 
-CREATE INDEX users_username_trigrams ON users USING gin (fold_text(username) gin_trgm_ops);
+CREATE INDEX users_username_trigrams ON users USING gin (search_username gin_trgm_ops);
 CREATE INDEX users_active_admins ON users (id) WHERE role = 'admin' AND deactivated_at IS NULL;
 CREATE INDEX users_deactivated ON users (id) WHERE deactivated_at IS NOT NULL;

@@ -2,11 +2,7 @@ const CHANNEL_COLUMNS = `
   channel.id, channel.name, channel.search_name, channel.audience_group_ids, channel.editor_ids,
   channel.id IN (SELECT id FROM editable_channels($1)) AS can_publish`;
 
-const AUDIENCE_COUNT = `
-  (SELECT count(*) FROM users
-   WHERE deactivated_at IS NULL
-     AND id IN (SELECT user_id FROM group_members
-                WHERE group_id = ANY(channel.audience_group_ids)))`;
+const AUDIENCE_COUNT = "count_audience(channel.audience_group_ids)";
 
 const DETAIL_COLUMNS = `
   ${CHANNEL_COLUMNS}, ${AUDIENCE_COUNT} AS audience_count,
@@ -18,7 +14,7 @@ const PAGE_CLAUSES = `
     AND ($3::text IS NULL OR (channel.search_name, channel.id) > ($3, $4))
   ORDER BY channel.search_name, channel.id LIMIT $5`;
 
-/** Counting an audience reads all its members, so only a channel's editors get `audienceCount`. */
+/** Counting several groups reads their members, so only a channel's editors get `audienceCount`. */
 export function listVisibleChannels(database, userId, { search, page }) {
   return database.queryRows(
     `SELECT ${CHANNEL_COLUMNS},

@@ -106,3 +106,30 @@ test("adoption counts the active members and those of them who signed in", async
     .body.items;
   assert.deepEqual({ memberCount, signedInCount }, { memberCount: 2, signedInCount: 1 });
 });
+
+async function createGroupOfTwo() {
+  const group = await createGroup();
+  const createMember = () => server.createUser({ groupIds: [group.id] });
+  const [member] = await Promise.all([createMember(), createMember()]);
+  const getMemberCount = async () => (await admin.get(`/groups/${group.id}`)).body.memberCount;
+  return { member, getMemberCount };
+}
+
+test("memberCount includes members who are added concurrently", async () => {
+  const { getMemberCount } = await createGroupOfTwo();
+  assert.equal(await getMemberCount(), 2);
+});
+
+test("memberCount excludes a removed member", async () => {
+  const { member, getMemberCount } = await createGroupOfTwo();
+  await admin.patch(`/users/${member.id}`, { groupIds: [] });
+  assert.equal(await getMemberCount(), 1);
+});
+
+test("memberCount excludes a member only while they are deactivated", async () => {
+  const { member, getMemberCount } = await createGroupOfTwo();
+  await admin.patch(`/users/${member.id}`, { status: "deactivated" });
+  assert.equal(await getMemberCount(), 1);
+  await admin.patch(`/users/${member.id}`, { status: "active" });
+  assert.equal(await getMemberCount(), 2);
+});
