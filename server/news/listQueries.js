@@ -1,4 +1,5 @@
-import { hasViewerRow, SUMMARY_COLUMNS } from "./columns.js";
+import { POST_STATES } from "../../common/news.js";
+import { SUMMARY_COLUMNS } from "./columns.js";
 
 const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 const FEED_PRIORITIES = { mustRead: 2, pinned: 1, regular: 0 };
@@ -19,10 +20,10 @@ export function listFeed(database, userId, { channelId, page }) {
     `WITH channel AS (SELECT id FROM visible_channels($1) WHERE $2::uuid IS NULL OR id = $2),
      featured AS (
        SELECT max(priority) AS priority, post.publish_at, post.id FROM channel, LATERAL (
-         SELECT ${FEED_PRIORITIES.mustRead} AS priority, publish_at, id FROM posts post
+         SELECT ${FEED_PRIORITIES.mustRead} AS priority, publish_at, id FROM posts
          WHERE channel_id = channel.id AND is_post_published(state, publish_at) AND must_read
            AND channel.id IN (SELECT id FROM audience_channels($1))
-           AND NOT ${hasViewerRow("post_acknowledgements")}
+           AND id NOT IN (SELECT post_id FROM post_acknowledgements WHERE user_id = $1)
          UNION
          SELECT ${FEED_PRIORITIES.pinned}, publish_at, id FROM posts
          WHERE channel_id = channel.id AND is_post_published(state, publish_at)
@@ -49,12 +50,14 @@ export function listFeed(database, userId, { channelId, page }) {
 export function listEditorialPosts(database, userId, { state, channelId, page }) {
   const [updatedAt, id] = page.after;
   const storedStates = state === "published" ? ["published", "scheduled"] : [state];
+  // The planner expects almost no row to equal an expression, and would sort instead of scanning.
+  const otherStates = POST_STATES.filter((otherState) => otherState !== state);
   return database.queryRows(
     `WITH page AS (
        SELECT post.* FROM editable_channels($1) channel, unnest($4::text[]) stored_state, LATERAL (
          SELECT updated_at, id FROM posts
          WHERE channel_id = channel.id AND state = stored_state
-           AND post_state(state, publish_at) = $3 AND (updated_at, id) < ($5, $6)
+           AND post_state(state, publish_at) <> ALL($3) AND (updated_at, id) < ($5, $6)
          ORDER BY updated_at DESC, id DESC LIMIT $7) post
        WHERE $2::uuid IS NULL OR channel.id = $2
        ORDER BY post.updated_at DESC, post.id DESC LIMIT $7)
@@ -63,7 +66,7 @@ export function listEditorialPosts(database, userId, { state, channelId, page })
     [
       userId,
       channelId,
-      state,
+      otherStates,
       storedStates,
       updatedAt ?? "infinity",
       id ?? MAX_UUID,

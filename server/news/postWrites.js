@@ -68,7 +68,8 @@ async function savePost(transaction, services, { user, storedPost, input }) {
   if (post.state === "scheduled") await schedulePublication(transaction, services.jobs, post);
   if (post.state === "published") await announcePost(transaction, services, post, user.id);
   const isPublic = post.state === "published" || storedPost.state === "published";
-  emitPostChange(transaction, services.realtime, { postId: post.id, channels, isPublic });
+  const isNew = storedPost.version === EMPTY_POST.version;
+  emitPostChange(transaction, services.realtime, { postId: post.id, channels, isPublic, isNew });
 }
 
 async function lockEditablePost(transaction, userId, postId) {

@@ -1,3 +1,5 @@
+import { findViewerCandidateIds } from "./viewerCandidates.js";
+
 export function findCurrentUser(database, userId) {
   return database.queryRow(
     `SELECT users.id, company_id, username, display_name, photo_id,
@@ -46,15 +48,20 @@ const RANKED_NAME = `
        THEN '0' ELSE '1' END || search_name`;
 
 /** Lists active users whose name matches `search`, and who can see `entity`. */
-export function listPeople(database, { search, entity, page }) {
+export async function listPeople(database, { search, entity, page }) {
+  const candidateIds = entity && (await findViewerCandidateIds(database, entity));
   const sortKey = search ? RANKED_NAME : "search_name";
+  // OFFSET 0 keeps can_see after the sort, where it stops at a full page.
   return database.queryRows(
-    `SELECT ${PERSON_COLUMNS}, ${sortKey} AS sort_key FROM users
-     WHERE deactivated_at IS NULL AND ($1 = '' OR name_matches(search_name, $1))
-       AND ($2::text IS NULL OR can_see(id, $2, $3))
-       AND ($4::text IS NULL OR (${sortKey}, id) > ($4, $5))
+    `SELECT ${PERSON_COLUMNS}, sort_key
+     FROM (SELECT id, display_name, photo_id, ${sortKey} AS sort_key FROM users
+           WHERE deactivated_at IS NULL AND ($1 = '' OR name_matches(search_name, $1))
+             AND ($7::uuid[] IS NULL OR id = ANY($7))
+             AND ($4::text IS NULL OR (${sortKey}, id) > ($4, $5))
+           ORDER BY sort_key, id ${entity ? "OFFSET 0" : "LIMIT $6"}) users
+     WHERE $2::text IS NULL OR can_see(id, $2, $3)
      ORDER BY sort_key, id LIMIT $6`,
-    [search, entity?.type, entity?.id, ...page.after, page.fetchCount],
+    [search, entity?.type, entity?.id, ...page.after, page.fetchCount, candidateIds],
   );
 }
 

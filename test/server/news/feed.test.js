@@ -150,3 +150,21 @@ test("a channel with posts cannot be deleted", async () => {
   await createPost();
   assert.equal((await admin.delete(`/channels/${channel.id}`)).body.code, "channel_has_posts");
 });
+
+test("a new post costs each reader one event", async () => {
+  const { reader, createPost } = await createNewsFixture(server);
+  const { getEvents, waitForEvent } = await reader.connectSocket();
+  await createPost();
+  server.services.realtime.emit({ userIds: [reader.id] }, "lastEvent", {});
+  await waitForEvent("lastEvent");
+  assert.deepEqual(getEvents("changed"), [{ queryKey: ["news", "feed"] }]);
+});
+
+test("a post's tag picker offers its audience, its editors and its author", async () => {
+  const { reader, editor: author, channel, createPost } = await createNewsFixture(server);
+  const post = await createPost();
+  const editor = await server.createUser({ role: "editor" });
+  await admin.patch(`/channels/${channel.id}`, { editorIds: [editor.id] });
+  const offeredIds = await listIds(reader, `/people?postId=${post.id}`);
+  assert.deepEqual(offeredIds, getIds([author, reader, editor]));
+});
