@@ -18,6 +18,7 @@ CREATE TABLE events (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX events_by_period ON events USING gist (period);
+CREATE INDEX events_by_start ON events (starts_at, id);
 CREATE INDEX events_by_author ON events (author_id);
 CREATE TRIGGER groups_leave_event_audiences AFTER DELETE ON groups
   FOR EACH ROW EXECUTE FUNCTION remove_group_from_audiences('events');

@@ -18,6 +18,7 @@ CREATE TABLE folders (
   deleted_at timestamptz(3)
 );
 CREATE INDEX folders_by_parent ON folders (parent_id);
+CREATE INDEX folders_by_name ON folders (sort_name, id);
 CREATE TRIGGER groups_leave_folders AFTER DELETE ON groups
   FOR EACH ROW EXECUTE FUNCTION remove_group_from_audiences('folders');
 
@@ -67,19 +68,19 @@ CREATE FUNCTION readable_folders(viewer_id uuid) RETURNS SETOF folders LANGUAGE 
                FROM folders WHERE id = ancestor_id))
 $$;
 
--- For editors and admins, this function and the next include the bin.
+-- For editors and admins, this function and the next include the bin. They join
+-- readable_folders, because an EXISTS is planned as a hash of every folder even for one page.
 CREATE FUNCTION visible_folders(viewer_id uuid) RETURNS SETOF folders LANGUAGE sql STABLE AS $$
-  SELECT * FROM folders folder
-  WHERE (created_by = viewer_id
-         OR EXISTS (SELECT FROM readable_folders(viewer_id) WHERE id = folder.id))
-    AND (deleted_at IS NULL OR (SELECT role <> 'employee' FROM users WHERE id = viewer_id))
+  SELECT folder.* FROM folders folder LEFT JOIN readable_folders(viewer_id) readable USING (id)
+  WHERE (folder.created_by = viewer_id OR readable.id IS NOT NULL)
+    AND (folder.deleted_at IS NULL OR (SELECT role <> 'employee' FROM users WHERE id = viewer_id))
 $$;
 
 CREATE FUNCTION visible_documents(viewer_id uuid) RETURNS SETOF documents LANGUAGE sql STABLE AS $$
-  SELECT * FROM documents document
-  WHERE (created_by = viewer_id
-         OR EXISTS (SELECT FROM readable_folders(viewer_id) WHERE id = document.folder_id))
-    AND (deleted_at IS NULL OR (SELECT role <> 'employee' FROM users WHERE id = viewer_id))
+  SELECT document.* FROM documents document
+  LEFT JOIN readable_folders(viewer_id) readable ON readable.id = document.folder_id
+  WHERE (document.created_by = viewer_id OR readable.id IS NOT NULL)
+    AND (document.deleted_at IS NULL OR (SELECT role <> 'employee' FROM users WHERE id = viewer_id))
 $$;
 
 -- One LIKE pattern for each word of `search`; it matches anywhere in folded text.

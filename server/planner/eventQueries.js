@@ -16,12 +16,16 @@ const DETAIL_COLUMNS = `${LIST_COLUMNS},
 /**
  * All-day events have no time zone, so they are compared with `from` and `to` as written. With
  * different offsets, as when clocks go back, the written `to` can precede the written `from`.
+ * The bounds on starts_at follow from the overlap, and let an index scan stop at a full page.
  */
 export function listEvents(database, viewerId, { from, to, page }) {
   return database.queryRows(
     `SELECT ${LIST_COLUMNS} FROM visible_events($1) event
-     WHERE (NOT all_day AND period && tstzrange($2, $3)
-            OR all_day AND period && tstzrange(least($4::timestamptz, $5), greatest($4, $5)))
+     WHERE period && CASE WHEN NOT all_day THEN tstzrange($2, $3)
+                          ELSE tstzrange(least($4::timestamptz, $5), greatest($4, $5)) END
+       AND starts_at < greatest($3, $4, $5)
+       AND starts_at >= coalesce($6, (SELECT least(min(lower(period)), $2, $4, $5) FROM events
+                                      WHERE period @> least($2, $4, $5)))
        AND ($6::timestamptz IS NULL OR (starts_at, id) > ($6, $7))
      ORDER BY starts_at, id LIMIT $8`,
     [viewerId, from, to, dropOffset(from), dropOffset(to), ...page.after, page.fetchCount],

@@ -33,10 +33,12 @@ export function searchEvents(database, search) {
 }
 
 export async function searchMessages(database, search) {
-  const chats = await database.queryRows("SELECT id FROM visible_chats($1)", [search.userId]);
+  const chats = await database.queryRows("SELECT id, last_seq FROM visible_chats($1)", [
+    search.userId,
+  ]);
   if (chats.length === 0) return [];
   return searchMessageWords(database, search, {
-    chatIds: chats.map((chat) => chat.id),
+    chats,
     // A direct chat has no title and is named after the other member.
     resultSql: `
       SELECT text, sent_at AS date, chat_id, person_json(sender) AS person,

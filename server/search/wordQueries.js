@@ -8,7 +8,7 @@
 // A search is common when at least one in this many sampled rows matches it.
 const ENTITY_SAMPLE_FACTOR = 25;
 const MESSAGE_SAMPLE_FACTOR = 200;
-// The minimum for each chat, because most of a large number of chats are short.
+// The minimum for each chat, however many chats share the sample.
 const MIN_CHAT_SAMPLE_FACTOR = 5;
 
 const NEWEST_FIRST = "ORDER BY sort_at DESC, id DESC";
@@ -99,9 +99,13 @@ function buildChatScan(condition, limit) {
             ${NEWEST_FIRST} LIMIT ${limit}) message`;
 }
 
-export async function searchMessageWords(database, search, { chatIds, resultSql }) {
+export async function searchMessageWords(database, search, { chats, resultSql }) {
+  const chatIds = chats.map((chat) => chat.id);
+  // Short chats cannot fill their share of the sample, so the long ones divide it.
+  const minChatSampleSize = search.page.fetchCount * MIN_CHAT_SAMPLE_FACTOR;
+  const longChatCount = chats.filter((chat) => chat.lastSeq > minChatSampleSize).length;
   const chatFactor = Math.max(
-    Math.ceil(MESSAGE_SAMPLE_FACTOR / chatIds.length),
+    Math.ceil(MESSAGE_SAMPLE_FACTOR / Math.max(longChatCount, 1)),
     MIN_CHAT_SAMPLE_FACTOR,
   );
   const { cutoff, indexQuery } = await measureSample(
