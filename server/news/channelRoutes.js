@@ -51,8 +51,10 @@ export function registerChannelRoutes(app, { database, realtime }) {
   }
 
   app.get("/channels", async (request, response) => {
-    const { q: search, scope } = parseInput(listQuerySchema, request.query);
-    if (scope === "all" && !hasRole(request.user, "admin")) throw new ApiError(ERRORS.forbidden);
+    const isAdmin = hasRole(request.user, "admin");
+    const defaultScope = isAdmin ? "all" : "visible";
+    const { q: search, scope = defaultScope } = parseInput(listQuerySchema, request.query);
+    if (scope === "all" && !isAdmin) throw new ApiError(ERRORS.forbidden);
     const page = parsePage(request.query, [z.string(), idSchema]);
     const listChannels = scope === "all" ? listAllChannels : listVisibleChannels;
     const channels = await listChannels(database, request.user.id, { search, page });

@@ -17,7 +17,7 @@ const likePageSchema = createPageSchema(z.looseObject({ person: personSchema }))
 const personPageSchema = createPageSchema(personSchema);
 
 export const fetchChannels = (params) =>
-  sendRequest({ url: "/channels", params }, channelPageSchema);
+  sendRequest({ url: "/channels", params: { ...params, scope: "visible" } }, channelPageSchema);
 export const fetchPosts = (params) => sendRequest({ url: "/news", params }, postPageSchema);
 export const fetchReach = (postId) => sendRequest({ url: `/news/${postId}/reach` }, reachSchema);
 
