@@ -150,7 +150,9 @@ export async function updateUserRows(transaction, changes) {
 export async function updateTemporaryPasswords(transaction, users, { isFirstPassword }) {
   const getColumn = (key) => users.map((user) => user[key]);
   const rows = await transaction.queryRows(
-    `UPDATE users SET password_hash = issued.hash, password_expires_at = issued.expires_at
+    `UPDATE users SET password_hash = issued.hash, password_expires_at = issued.expires_at,
+       -- Whoever knew the old password may have confirmed an address that resets the new one.
+       email_confirmed_at = NULL
      FROM unnest($1::uuid[], $2::text[], $3::timestamptz[]) issued (user_id, hash, expires_at)
      WHERE id = issued.user_id AND (NOT $4 OR (${HAS_NEVER_SIGNED_IN})) RETURNING id`,
     [...["id", "passwordHash", "passwordExpiresAt"].map(getColumn), isFirstPassword],

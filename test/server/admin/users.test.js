@@ -171,6 +171,16 @@ test("a password reset ends the old password and its sessions", async () => {
   assert.deepEqual([(await user.get("/me")).status, (await signIn(user)).status], [401, 401]);
 });
 
+test("a password reset unconfirms the recovery address", async () => {
+  const user = await server.createUser();
+  await server.database.queryRows(
+    "UPDATE users SET email = 'intruder@example.com', email_confirmed_at = now() WHERE id = $1",
+    [user.id],
+  );
+  const { body } = await admin.post(`/users/${user.id}/password-reset`);
+  assert.equal((await signIn({ ...user, ...body })).body.user.isEmailConfirmed, false);
+});
+
 test("each password reset notifies the user", async () => {
   const user = await server.createUser();
   await admin.post(`/users/${user.id}/password-reset`);

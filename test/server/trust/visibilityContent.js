@@ -45,7 +45,7 @@ async function createPostItem(company, item) {
   const comment = await author.create(`${postPath}/comments`, { text: "Note", mentionedUserIds });
   return {
     probes: [
-      { rule: "channel", listedId: channel.id, paths: ["/channels"] },
+      { rule: "channel", listedId: channel.id, paths: ["/channels?scope=visible"] },
       { rule: "feedPost", listedId: post.id, paths: ["/news"] },
       { rule: "searchedPost", listedId: post.id, paths: [company.searchPath] },
       { rule: "post", path: postPath },
