@@ -10,6 +10,7 @@ body {
 
 /* Manrope-Bold is bold by name only, so the system font that draws Arabic needs the weight. */
 .font-strong:lang(ar) {
+  font-family: Manrope-Bold, system-ui, "Noto Sans Arabic", sans-serif;
   font-weight: 700;
   font-synthesis: none;
 }
