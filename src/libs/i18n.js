@@ -48,9 +48,8 @@ export async function loadLanguage(languageTags) {
   const candidates = languageTags.filter(Boolean).map(getBaseLanguage);
   const language = candidates.find((candidate) => candidate in LOCALE_LOADERS) ?? "en";
   if (!i18n.hasResourceBundle(language, "translation")) {
-    const { default: bundles } = await LOCALE_LOADERS[language]();
-    for (const bundle of [bundles].flat())
-      i18n.addResourceBundle(language, "translation", bundle, true);
+    const { default: bundle } = await LOCALE_LOADERS[language]();
+    i18n.addResourceBundle(language, "translation", bundle);
   }
   return language;
 }

@@ -2,7 +2,7 @@
 export const LOCALE_LOADERS = {
   ar: () => import("./ar.json"),
   de: () => import("./de.json"),
-  en: () => import("./en"),
+  en: () => import("./en.json"),
   es: () => import("./es.json"),
   fr: () => import("./fr.json"),
   it: () => import("./it.json"),
