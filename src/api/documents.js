@@ -3,6 +3,7 @@ import { mediaFileSchema } from "../../common/media";
 import { personSchema } from "../../common/people";
 import { createPageSchema, MAX_PAGE_SIZE } from "../../common/validation";
 import { sendRequest } from "./client";
+import { fetchAllItems } from "./paging";
 
 const folderSchema = z.looseObject({
   id: z.string(),
@@ -47,13 +48,6 @@ export const fetchVersions = (id, params) =>
 export const fetchFolderContents = () =>
   sendRequest({ url: "/folder-contents" }, folderContentsSchema);
 
-export async function fetchAllFolders(params) {
-  const folders = [];
-  let after;
-  do {
-    const page = await fetchFolders({ ...params, after });
-    folders.push(...page.items);
-    after = page.next;
-  } while (after);
-  return folders;
+export function fetchAllFolders(params) {
+  return fetchAllItems((page) => fetchFolders({ ...params, ...page }));
 }

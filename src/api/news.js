@@ -9,6 +9,7 @@ import {
 import { personSchema } from "../../common/people";
 import { createPageSchema } from "../../common/validation";
 import { sendRequest } from "./client";
+import { fetchAllItems } from "./paging";
 
 const channelPageSchema = createPageSchema(channelSchema);
 const postPageSchema = createPageSchema(postSummarySchema);
@@ -16,8 +17,10 @@ const commentPageSchema = createPageSchema(commentSchema);
 const likePageSchema = createPageSchema(z.looseObject({ person: personSchema }));
 const personPageSchema = createPageSchema(personSchema);
 
-export const fetchChannels = (params) =>
-  sendRequest({ url: "/channels", params: { ...params, scope: "visible" } }, channelPageSchema);
+export const fetchAllChannels = () =>
+  fetchAllItems((page) =>
+    sendRequest({ url: "/channels", params: { ...page, scope: "visible" } }, channelPageSchema),
+  );
 export const fetchPosts = (params) => sendRequest({ url: "/news", params }, postPageSchema);
 export const fetchReach = (postId) => sendRequest({ url: `/news/${postId}/reach` }, reachSchema);
 

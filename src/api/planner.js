@@ -1,7 +1,8 @@
 import { personSchema } from "../../common/people";
 import { bookingSchema, eventSchema, resourceSchema } from "../../common/planner";
-import { createPageSchema, MAX_PAGE_SIZE } from "../../common/validation";
+import { createPageSchema } from "../../common/validation";
 import { sendRequest } from "./client";
+import { fetchAllItems } from "./paging";
 
 const eventPageSchema = createPageSchema(eventSchema);
 const bookingPageSchema = createPageSchema(bookingSchema);
@@ -9,16 +10,8 @@ const resourcePageSchema = createPageSchema(resourceSchema);
 const respondentPageSchema = createPageSchema(personSchema);
 
 /** Fetches every page, because a partly loaded calendar would show booked times as free. */
-async function fetchPeriod(url, pageSchema, period) {
-  const items = [];
-  let after;
-  do {
-    const params = { from: period.start, to: period.end, limit: MAX_PAGE_SIZE, after };
-    const page = await sendRequest({ url, params }, pageSchema);
-    items.push(...page.items);
-    after = page.next;
-  } while (after);
-  return items;
+function fetchPeriod(url, pageSchema, { start: from, end: to }) {
+  return fetchAllItems((page) => sendRequest({ url, params: { from, to, ...page } }, pageSchema));
 }
 
 export const fetchEvents = (period) => fetchPeriod("/events", eventPageSchema, period);

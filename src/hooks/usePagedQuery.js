@@ -1,8 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-
-const selectItems = (data) => data.pages.flatMap((page) => page.items);
+import { flattenPages } from "../libs/queryClient";
 
 /** Runs the options of `createPagedQuery`. The result's `data` is the flat list of items. */
 export default function usePagedQuery(options) {
-  return useInfiniteQuery({ ...options, select: selectItems });
+  return useInfiniteQuery({ ...options, select: flattenPages });
 }

@@ -44,3 +44,22 @@ export function updatePagedItems(queryKey, updateItem) {
       },
   );
 }
+
+/** The items of all loaded pages in `data`, the result of a paged query or undefined. */
+export function flattenPages(data) {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** The items of all cached paged queries under `queryKey`. */
+export function listCachedItems(queryKey) {
+  return queryClient.getQueriesData({ queryKey }).flatMap(([, data]) => flattenPages(data));
+}
+
+/**
+ * Stores each item of `page` under `getDetailKey(item.id)` and returns `page`, so that a listed item
+ * opens offline without ever having been opened.
+ */
+export function cachePageItems(page, getDetailKey) {
+  for (const item of page.items) queryClient.setQueryData(getDetailKey(item.id), item);
+  return page;
+}

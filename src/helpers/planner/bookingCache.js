@@ -1,9 +1,11 @@
+import { deduplicateById } from "../lists.js";
+
 // The offline copy is bounded in size. Storing each owner and resource once per bucket halves what
 // a busy month takes from news and chats.
 
 /** Returns the distinct `entities` and a function from an entity to its index among them. */
 function indexEntities(entities) {
-  const values = [...new Map(entities.map((entity) => [entity.id, entity])).values()];
+  const values = deduplicateById(entities);
   const indexById = new Map(values.map((entity, index) => [entity.id, index]));
   return { values, getIndex: (entity) => indexById.get(entity.id) };
 }

@@ -1,5 +1,10 @@
 import { fetchChats } from "../../api/chats";
-import { createPagedQuery, queryClient, updatePagedItems } from "../../libs/queryClient";
+import {
+  createPagedQuery,
+  flattenPages,
+  queryClient,
+  updatePagedItems,
+} from "../../libs/queryClient";
 
 const CHAT_PAGE_SIZE = 50;
 
@@ -12,7 +17,7 @@ export const chatListQuery = createPagedQuery(CHAT_LIST_KEY, (page) =>
 );
 
 export function getListedChats() {
-  return queryClient.getQueryData(CHAT_LIST_KEY)?.pages.flatMap((page) => page.items) ?? [];
+  return flattenPages(queryClient.getQueryData(CHAT_LIST_KEY));
 }
 
 export const findListedChat = (chatId) => getListedChats().find((chat) => chat.id === chatId);

@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { fetchAllFolders, fetchDocument, fetchDocuments, fetchVersions } from "../../api/documents";
 import { containsWords } from "../../helpers/documents";
-import { createPagedQuery, EPHEMERAL_QUERY, queryClient } from "../../libs/queryClient";
+import { deduplicateById } from "../../helpers/lists";
+import { createPagedQuery, EPHEMERAL_QUERY, listCachedItems } from "../../libs/queryClient";
 import useIsOnline from "../useIsOnline";
 import usePagedQuery from "../usePagedQuery";
 import { createFileListQuery, FILE_LISTS_KEY, FILES_KEY, FOLDERS_KEY } from "./queries";
@@ -9,11 +10,7 @@ import { createFileListQuery, FILE_LISTS_KEY, FILES_KEY, FOLDERS_KEY } from "./q
 /** The distinct documents of the offline copy: those of `folderId`, or all for null. */
 function listCachedDocuments(folderId) {
   const queryKey = folderId ? createFileListQuery(folderId).queryKey : FILE_LISTS_KEY;
-  const documents = queryClient
-    .getQueriesData({ queryKey })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items);
-  return [...new Map(documents.map((document) => [document.id, document])).values()];
+  return deduplicateById(listCachedItems(queryKey));
 }
 
 function filterCachedDocuments({ folderId, q, kind, sort }) {

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchEntries, fetchEntry, fetchInboxSummary } from "../../api/forms";
-import { cachePageItems } from "../../libs/cachePageItems";
-import { createPagedQuery } from "../../libs/queryClient";
+import { cachePageItems, createPagedQuery } from "../../libs/queryClient";
 import usePagedQuery from "../usePagedQuery";
 
 export const ENTRIES_KEY = ["forms", "entries"];

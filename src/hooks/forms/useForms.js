@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { MAX_PAGE_SIZE } from "../../../common/validation";
 import { fetchForm, fetchForms } from "../../api/forms";
-import { cachePageItems } from "../../libs/cachePageItems";
-import { createPagedQuery } from "../../libs/queryClient";
+import { cachePageItems, createPagedQuery } from "../../libs/queryClient";
 import usePagedQuery from "../usePagedQuery";
 
 export const FORMS_KEY = ["forms"];

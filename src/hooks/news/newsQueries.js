@@ -1,5 +1,4 @@
-import { MAX_PAGE_SIZE } from "../../../common/validation";
-import { fetchChannels, fetchComments, fetchPost, fetchPosts } from "../../api/news";
+import { fetchAllChannels, fetchComments, fetchPost, fetchPosts } from "../../api/news";
 import { createPagedQuery, updatePagedItems } from "../../libs/queryClient";
 
 // The server names these keys in its "changed" events.
@@ -7,17 +6,6 @@ export const FEED_KEY = ["news", "feed"];
 export const EDITORIAL_KEY = ["news", "editorial"];
 export const getPostKey = (postId) => ["news", "post", postId];
 export const getReachKey = (postId) => ["news", "reach", postId];
-
-async function fetchAllChannels() {
-  const channels = [];
-  let after;
-  do {
-    const page = await fetchChannels({ limit: MAX_PAGE_SIZE, after });
-    channels.push(...page.items);
-    after = page.next;
-  } while (after);
-  return channels;
-}
 
 export const channelsQuery = { queryKey: ["news", "channels"], queryFn: fetchAllChannels };
 

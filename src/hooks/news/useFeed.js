@@ -1,15 +1,11 @@
 import { useMemo, useState } from "react";
+import { deduplicateById } from "../../helpers/lists";
 import { useCurrentUser } from "../people/useCurrentUser";
 import usePagedQuery from "../usePagedQuery";
 import { createFeedQuery } from "./newsQueries";
 
 function findNewestPublishAt(posts) {
   return posts.reduce((newest, { publishAt }) => (publishAt > newest ? publishAt : newest), "");
-}
-
-/** A post that loses its pin between two page requests arrives in both. */
-function removeDuplicates(posts) {
-  return [...new Map(posts.map((post) => [post.id, post])).values()];
 }
 
 /**
@@ -21,7 +17,8 @@ export default function useFeed(channelId) {
   const query = usePagedQuery({ ...createFeedQuery(channelId), refetchOnMount: "always" });
   // null until the next completed fetch, whose posts are all shown.
   const [shownUntil, setShownUntil] = useState(null);
-  const loadedPosts = useMemo(() => removeDuplicates(query.data ?? []), [query.data]);
+  // A post that loses its pin between two page requests arrives in both.
+  const loadedPosts = useMemo(() => deduplicateById(query.data ?? []), [query.data]);
   if (shownUntil === null && !query.isFetching && loadedPosts.length > 0) {
     setShownUntil(findNewestPublishAt(loadedPosts));
   }

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchNotifications } from "../../api/notifications";
 import { enqueueWrite } from "../../libs/outbox";
-import { createPagedQuery } from "../../libs/queryClient";
+import { createPagedQuery, flattenPages } from "../../libs/queryClient";
 import { useQueuedWrites } from "../outbox/useQueuedWrites";
 
 export const INBOX_KEY = ["notifications", "inbox"];
@@ -34,7 +34,7 @@ export function markAllNotificationsRead(newestNotification) {
 function applyQueuedReads(data, writes) {
   const isMarked = ({ id, createdAt }) =>
     writes.some(({ context }) => context.id === id || createdAt <= context.until);
-  const storedItems = data?.pages.flatMap((page) => page.items) ?? [];
+  const storedItems = flattenPages(data);
   const markedCount = storedItems.filter((item) => !item.readAt && isMarked(item)).length;
   return {
     notifications: storedItems.map((item) => ({

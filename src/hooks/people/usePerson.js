@@ -1,13 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchPerson } from "../../api/people";
-import { queryClient } from "../../libs/queryClient";
+import { listCachedItems } from "../../libs/queryClient";
 
 /** Finds a person in the cached lists, so that a profile opens at once and offline. */
 function findListedPerson(id) {
-  return queryClient
-    .getQueriesData({ queryKey: ["people", "list"] })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((person) => person.id === id);
+  return listCachedItems(["people", "list"]).find((person) => person.id === id);
 }
 
 export default function usePerson(id) {

@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { MAX_PAGE_SIZE } from "../../../common/validation";
 import { fetchSurvey, fetchSurveyResults, fetchSurveys, fetchSurveyTexts } from "../../api/surveys";
-import { cachePageItems } from "../../libs/cachePageItems";
-import { createPagedQuery, EPHEMERAL_QUERY } from "../../libs/queryClient";
+import { cachePageItems, createPagedQuery, EPHEMERAL_QUERY } from "../../libs/queryClient";
 import { useQueuedWrites } from "../outbox/useQueuedWrites";
 import usePagedQuery from "../usePagedQuery";
 
