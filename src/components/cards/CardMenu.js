@@ -1,26 +1,16 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { deleteCard, hideCard } from "../../hooks/cards/cardWrites";
+import { createDeleteWrite, createHideWrite } from "../../hooks/cards/cardWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useReportAction from "../../hooks/trust/useReportAction";
-import { confirmAction } from "../../libs/confirmation";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { submitAction } from "../../libs/outbox/submitAction";
 import MenuButton from "../MenuButton";
 
 export default function CardMenu({ card }) {
   const { t } = useTranslation();
   const { id: userId } = useCurrentUser();
   const reportAction = useReportAction({ type: "card", id: card.id });
-
-  async function confirmWrite(question, submit, sentMessage) {
-    if (!(await confirmAction(question))) return;
-    try {
-      showWriteToast(await submit(card), sentMessage);
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
 
   const hideQuestion = {
     title: t("cards.hideTitle"),
@@ -38,13 +28,13 @@ export default function CardMenu({ card }) {
     canHide && {
       label: t("cards.hide"),
       icon: EyeOff,
-      onPress: () => confirmWrite(hideQuestion, hideCard, t("common.saved")),
+      onPress: () => submitAction(createHideWrite(card), t("common.saved"), hideQuestion),
     },
     card.sender.id === userId && {
       label: t("common.delete"),
       icon: Trash,
       isDestructive: true,
-      onPress: () => confirmWrite(deleteQuestion, deleteCard, t("common.deleted")),
+      onPress: () => submitAction(createDeleteWrite(card), t("common.deleted"), deleteQuestion),
     },
     card.sender.id !== userId && reportAction,
   ];

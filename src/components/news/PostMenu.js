@@ -9,9 +9,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { getDefaultPinEnd } from "../../helpers/postForm";
 import { createPostWrite, getEditSessionId, usePostWrites } from "../../hooks/news/usePostWrites";
-import { confirmAction } from "../../libs/confirmation";
-import { submitWrite } from "../../libs/outbox";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { submitAction } from "../../libs/outbox/submitAction";
 import MenuButton from "../MenuButton";
 
 /** What a channel's editor can do with `post`. */
@@ -22,24 +20,21 @@ export default function PostMenu({ post, onDeleted }) {
 
   function updatePost(changes) {
     const data = { ...changes, editSessionId: getEditSessionId(queuedWrites) };
-    submitWrite(
-      createPostWrite(post.id, { kind: "postUpdate", method: "PATCH", data, summary: post.title }),
-    )
-      .then((outcome) => showWriteToast(outcome, t("common.saved")))
-      .catch(showErrorToast);
+    const write = { kind: "postUpdate", method: "PATCH", data, summary: post.title };
+    submitAction(createPostWrite(post.id, write), t("common.saved"));
   }
 
   async function deletePost() {
-    const isConfirmed = await confirmAction({
+    const question = {
       title: t("news.deletePostTitle"),
       message: t("news.deletePostMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    };
     const write = { kind: "postDelete", method: "DELETE", summary: post.title };
-    showWriteToast(await submitWrite(createPostWrite(post.id, write)), t("common.deleted"));
-    onDeleted?.();
+    if (await submitAction(createPostWrite(post.id, write), t("common.deleted"), question)) {
+      onDeleted?.();
+    }
   }
 
   const openScreen = (name) => navigation.navigate(name, { id: post.id });
@@ -73,7 +68,7 @@ export default function PostMenu({ post, onDeleted }) {
       label: t("common.delete"),
       icon: Trash,
       isDestructive: true,
-      onPress: () => deletePost().catch(showErrorToast),
+      onPress: deletePost,
     },
   ];
   return <MenuButton title={post.title} actions={actions} />;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import { sendReminder } from "../../hooks/news/useReach";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { reportSubmission } from "../../libs/outbox/submitAction";
 import AppText from "../AppText";
 import Button from "../Button";
 
@@ -16,11 +16,7 @@ export default function ReminderButton({ post, reach }) {
 
   async function remindReaders() {
     setIsSending(true);
-    try {
-      showWriteToast(await sendReminder(post), t("news.reach.reminderSent"));
-    } catch (error) {
-      showErrorToast(error);
-    }
+    await reportSubmission(sendReminder(post), t("news.reach.reminderSent"));
     setIsSending(false);
   }
 

@@ -5,16 +5,13 @@ export const SEND_KIND = "cardSend";
 
 export const getCardOrderKey = (cardId) => `card:${cardId}`;
 
-function submitCardWrite(card, write, options) {
-  return submitWrite(
-    {
-      ...write,
-      orderKey: getCardOrderKey(card.id),
-      summary: card.message,
-      invalidates: [["cards"]],
-    },
-    options,
-  );
+function createCardWrite(card, write) {
+  return {
+    ...write,
+    orderKey: getCardOrderKey(card.id),
+    summary: card.message,
+    invalidates: [["cards"]],
+  };
 }
 
 export function sendCard(values, { recipient, replacesId }) {
@@ -25,16 +22,16 @@ export function sendCard(values, { recipient, replacesId }) {
     context: { recipient },
     editRoute: { name: "NewCard" },
   };
-  return submitCardWrite(card, write, { replacesId });
+  return submitWrite(createCardWrite(card, write), { replacesId });
 }
 
-export function hideCard(card) {
+export function createHideWrite(card) {
   const request = { method: "PATCH", url: `/cards/${card.id}`, data: { visibility: "private" } };
-  return submitCardWrite(card, { kind: "cardHide", request });
+  return createCardWrite(card, { kind: "cardHide", request });
 }
 
-export function deleteCard(card) {
-  return submitCardWrite(card, {
+export function createDeleteWrite(card) {
+  return createCardWrite(card, {
     kind: "cardDelete",
     request: { method: "DELETE", url: `/cards/${card.id}` },
   });

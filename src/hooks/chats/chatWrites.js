@@ -4,7 +4,7 @@ import { getChatOrderKey } from "../../helpers/chats/messageWrite";
 import { createId } from "../../helpers/ids";
 import { i18n } from "../../libs/i18n";
 import { enqueueWrite, submitWrite } from "../../libs/outbox";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { reportSubmission } from "../../libs/outbox/submitAction";
 import { store } from "../../redux/store";
 import { CHAT_LIST_KEY, CHATS_KEY, findListedChat } from "./chatCache";
 
@@ -76,7 +76,7 @@ function submitGroupChange(chat, { method, path = "", data, files }) {
 
 /** Shows the outcome of one of the group changes below as a toast. */
 export function reportGroupChange(submission) {
-  submission.then((outcome) => showWriteToast(outcome, i18n.t("common.saved")), showErrorToast);
+  reportSubmission(submission, i18n.t("common.saved"));
 }
 
 export function renameGroup(chat, title) {

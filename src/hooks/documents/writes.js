@@ -1,5 +1,4 @@
 import { createId } from "../../helpers/ids";
-import { confirmAction } from "../../libs/confirmation";
 import { i18n } from "../../libs/i18n";
 import { enqueueWrite } from "../../libs/outbox";
 import { submitAction } from "../../libs/outbox/submitAction";
@@ -27,15 +26,15 @@ export function useItemWrites(itemId) {
 }
 
 /** Asks with `message`, then deletes `url`. Resolves to whether the deletion was submitted. */
-export async function confirmDeletion(item, { kind, url, message }) {
+export function confirmDeletion(item, { kind, url, message }) {
   const write = buildItemWrite(item, { kind, request: { method: "DELETE", url } });
-  const isConfirmed = await confirmAction({
+  const question = {
     title: i18n.t("documents.deleteTitle", { name: write.summary }),
     message,
     confirmLabel: i18n.t("common.delete"),
     isDestructive: true,
-  });
-  return isConfirmed && submitAction(write, i18n.t("common.deleted"));
+  };
+  return submitAction(write, i18n.t("common.deleted"), question);
 }
 
 export function buildUploadWrite(folder, file) {

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { formatPersonName } from "../../helpers/format";
-import { confirmAction } from "../../libs/confirmation";
 import { downloadExport } from "../../libs/downloadExport";
 import { submitAction } from "../../libs/outbox/submitAction";
 import { createFormWrite } from "./formWrites";
@@ -15,28 +14,32 @@ export default function useFormActions(form) {
   const navigation = useNavigation();
   const url = `/forms/${form.id}`;
 
-  function changeForm(data) {
-    return submitAction(createFormWrite(form, { method: "PATCH", url, data }), t("common.saved"));
+  function changeForm(data, question) {
+    return submitAction(
+      createFormWrite(form, { method: "PATCH", url, data }),
+      t("common.saved"),
+      question,
+    );
   }
 
   async function handOverForm(person) {
-    const isConfirmed = await confirmAction({
+    const question = {
       title: t("forms.handOverTitle", { name: formatPersonName(person) }),
       message: t("forms.handOverMessage"),
       confirmLabel: t("forms.handOver"),
-    });
-    if (isConfirmed && (await changeForm({ ownerId: person.id }))) navigation.goBack();
+    };
+    if (await changeForm({ ownerId: person.id }, question)) navigation.goBack();
   }
 
   async function deleteForm() {
-    const isConfirmed = await confirmAction({
+    const question = {
       title: t("forms.deleteTitle"),
       message: form.title,
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
+    };
     const write = createFormWrite(form, { method: "DELETE", url });
-    if (isConfirmed && (await submitAction(write, t("common.deleted")))) navigation.goBack();
+    if (await submitAction(write, t("common.deleted"), question)) navigation.goBack();
   }
 
   return { setFormState: (state) => changeForm({ state }), handOverForm, deleteForm };
