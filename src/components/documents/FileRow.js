@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useDownload from "../../hooks/media/useDownload";
 import FileIcon from "../media/FileIcon";
-import FilePreview, { hasPreview } from "../media/FilePreview";
-import ViewerModal from "../media/ViewerModal";
+import { hasPreview } from "../media/FilePreview";
+import FileViewer from "../media/FileViewer";
 import ProgressBar from "../ProgressBar";
 import ItemRow from "./ItemRow";
 
@@ -43,13 +43,7 @@ export default function FileRow({ file, actions, onOpen, ...rowProps }) {
           />
         </View>
       )}
-      {isViewerOpen && (
-        <ViewerModal file={file} onClose={() => setIsViewerOpen(false)}>
-          <View className="flex-1 bg-background">
-            <FilePreview file={file} />
-          </View>
-        </ViewerModal>
-      )}
+      {isViewerOpen && <FileViewer file={file} onClose={() => setIsViewerOpen(false)} />}
     </ItemRow>
   );
 }

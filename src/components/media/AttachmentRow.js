@@ -1,14 +1,13 @@
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import useDownload from "../../hooks/media/useDownload";
 import Icon from "../Icon";
 import Touchable from "../Touchable";
 import FileIcon from "./FileIcon";
-import FilePreview, { hasPreview } from "./FilePreview";
+import { hasPreview } from "./FilePreview";
 import FileSummary from "./FileSummary";
-import ViewerModal from "./ViewerModal";
+import FileViewer from "./FileViewer";
 
 /** A stored file that opens its preview, or downloads when it has none. */
 export default function AttachmentRow({ file, onLongPress }) {
@@ -30,13 +29,7 @@ export default function AttachmentRow({ file, onLongPress }) {
         <FileSummary file={file} fraction={fraction} progressLabel={downloadLabel} />
         {!canPreview && <Icon icon={Download} tone="muted" size={20} />}
       </Touchable>
-      {isOpen && (
-        <ViewerModal file={file} onClose={() => setIsOpen(false)}>
-          <View className="flex-1 bg-background">
-            <FilePreview file={file} />
-          </View>
-        </ViewerModal>
-      )}
+      {isOpen && <FileViewer file={file} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
