@@ -3,8 +3,8 @@ import { formatGroupName } from "../../helpers/format";
 import { useGroups } from "../../hooks/people/useGroups";
 import useSearchText from "../../hooks/useSearchText";
 import ChoiceRow from "../ChoiceRow";
+import SearchList from "../SearchList";
 import Sheet from "../Sheet";
-import SearchList from "./SearchList";
 
 /** Chooses one group. `value` and the argument of `onChange` are its id, or undefined for Everyone. */
 export default function GroupSheet({ title, value, excludesEveryone, onChange, onClose }) {

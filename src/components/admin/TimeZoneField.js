@@ -5,8 +5,8 @@ import useSearchText from "../../hooks/useSearchText";
 import ChoiceRow from "../ChoiceRow";
 import Field from "../Field";
 import FieldButton from "../FieldButton";
+import SearchList from "../SearchList";
 import Sheet from "../Sheet";
-import SearchList from "./SearchList";
 
 const formatTimeZone = (timeZone) => timeZone.replace(/_/g, " ");
 

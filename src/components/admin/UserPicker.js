@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useUsers } from "../../hooks/admin/useAdminQueries";
 import useSearchText from "../../hooks/useSearchText";
 import PersonRow from "../people/PersonRow";
-import SearchList from "./SearchList";
+import SearchList from "../SearchList";
 
 /** A checklist of users, searched by name or username. `role` is that of `userFilterSchema`. */
 export default function UserPicker({ role, emptyHint, isChecked, onToggle }) {

@@ -1,6 +1,5 @@
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { formatGroupName } from "../../helpers/format";
 import { toggleValue } from "../../helpers/lists";
 import { useGroup, useGroups } from "../../hooks/people/useGroups";
@@ -8,8 +7,7 @@ import useSearchText from "../../hooks/useSearchText";
 import ChipsField, { RemovableChip } from "../ChipsField";
 import ChoiceRow from "../ChoiceRow";
 import EmptyState from "../EmptyState";
-import PagedList from "../PagedList";
-import SearchField from "../SearchField";
+import SearchList from "../SearchList";
 
 function GroupChip({ groupId, onRemove }) {
   const group = useGroup(groupId);
@@ -18,37 +16,31 @@ function GroupChip({ groupId, onRemove }) {
 
 function GroupSearchList({ selectedIds, excludesEveryone, onSelect }) {
   const { t } = useTranslation();
-  const { text, setText, search } = useSearchText();
-  const query = useGroups(search);
+  const searchText = useSearchText();
+  const query = useGroups(searchText.search);
   return (
-    <View className="flex-1">
-      <SearchField
-        className="px-4 py-2"
-        label={t("people.searchGroups")}
-        value={text}
-        onChange={setText}
-      />
-      <PagedList
-        query={query}
-        items={query.data?.filter((group) => !(excludesEveryone && group.isEveryone))}
-        empty={
-          <EmptyState
-            icon={Users}
-            title={t("people.noGroupsFound")}
-            hint={t("people.noGroupsHint")}
-          />
-        }
-        renderItem={(group) => (
-          <ChoiceRow
-            className="px-5"
-            label={formatGroupName(group)}
-            hint={t("people.count", { count: group.memberCount })}
-            value={selectedIds.includes(group.id)}
-            onChange={() => onSelect(group.id)}
-          />
-        )}
-      />
-    </View>
+    <SearchList
+      label={t("people.searchGroups")}
+      searchText={searchText}
+      query={query}
+      items={query.data?.filter((group) => !(excludesEveryone && group.isEveryone))}
+      empty={
+        <EmptyState
+          icon={Users}
+          title={t("people.noGroupsFound")}
+          hint={t("people.noGroupsHint")}
+        />
+      }
+      renderItem={(group) => (
+        <ChoiceRow
+          className="px-5"
+          label={formatGroupName(group)}
+          hint={t("people.count", { count: group.memberCount })}
+          value={selectedIds.includes(group.id)}
+          onChange={() => onSelect(group.id)}
+        />
+      )}
+    />
   );
 }
 

@@ -4,15 +4,14 @@ import { useResources } from "../../hooks/planner/useResources";
 import useSearchText from "../../hooks/useSearchText";
 import ChoiceRow from "../ChoiceRow";
 import EmptyState from "../EmptyState";
-import PagedList from "../PagedList";
-import SearchField from "../SearchField";
+import SearchList from "../SearchList";
 import Sheet from "../Sheet";
 
 /** Chooses the id of a resource or of one of `leadingOptions`, each an `{ id, name }`. */
 export default function ResourceSheet({ title, leadingOptions = [], value, onChange, onClose }) {
   const { t } = useTranslation();
-  const { text, setText, search } = useSearchText();
-  const query = useResources(search);
+  const searchText = useSearchText();
+  const query = useResources(searchText.search);
 
   const renderOption = ({ id, name, capacity }) => (
     <ChoiceRow
@@ -32,20 +31,16 @@ export default function ResourceSheet({ title, leadingOptions = [], value, onCha
   return (
     <Sheet isTall title={title} onClose={onClose}>
       {leadingOptions.map(renderOption)}
-      <SearchField
-        className="px-4 py-2"
+      <SearchList
         label={t("planner.searchResources")}
-        value={text}
-        onChange={setText}
-      />
-      <PagedList
+        searchText={searchText}
         query={query}
         renderItem={renderOption}
         empty={
           <EmptyState
             icon={DoorOpen}
             title={t("planner.noResources")}
-            hint={search ? t("common.noResultsHint") : t("planner.noResourcesHint")}
+            hint={searchText.search ? t("common.noResultsHint") : t("planner.noResourcesHint")}
           />
         }
       />

@@ -1,9 +1,9 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import EmptyState from "../EmptyState";
-import PagedList from "../PagedList";
-import SearchField from "../SearchField";
+import EmptyState from "./EmptyState";
+import PagedList from "./PagedList";
+import SearchField from "./SearchField";
 
 /** The body of a tall picker sheet. `searchText` is a `useSearchText` result. */
 export default function SearchList({ label, searchText, emptyHint, ...listProps }) {
