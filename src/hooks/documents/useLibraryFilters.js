@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { DOCUMENT_KINDS } from "../../../common/documents";
-import useSearchParameter from "../search/useSearchParameter";
+import useSearchParameter from "../useSearchParameter";
 
 /** The open folder, search, file kind and sort order, all kept in route parameters. */
 export default function useLibraryFilters() {

@@ -12,8 +12,8 @@ import SearchOverview from "../../components/search/SearchOverview";
 import SearchResultList from "../../components/search/SearchResultList";
 import SearchField from "../../components/SearchField";
 import useSearchKeys from "../../hooks/search/useSearchKeys";
-import useSearchParameter from "../../hooks/search/useSearchParameter";
 import useIsOnline from "../../hooks/useIsOnline";
+import useSearchParameter from "../../hooks/useSearchParameter";
 
 const ALL_TYPES = "";
 

@@ -2,7 +2,7 @@ import { lazy, Suspense, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { getMediaKind } from "../../../../common/media";
-import { findPeople } from "../../../hooks/news/findPeople";
+import { findPeople } from "../../../hooks/people/findPeople";
 import useColors from "../../../hooks/useColors";
 import { loadImageUrl } from "../../../libs/news/imageUrl";
 import Field from "../../Field";

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
-import { SEARCH_DEBOUNCE_MS } from "../useSearchText";
+import { SEARCH_DEBOUNCE_MS } from "./useSearchText";
 
 /** Like `useSearchText`, with the search kept in the route parameter `q`, so that it survives a reload. */
 export default function useSearchParameter() {

@@ -1,5 +1,5 @@
 import { queryClient } from "../../libs/queryClient";
-import { createPeopleQuery } from "../people/usePeople";
+import { createPeopleQuery } from "./usePeople";
 
 /** The first page of `usePeople`, for code that cannot use a hook. A failed search finds nobody. */
 export async function findPeople(search, scope) {
