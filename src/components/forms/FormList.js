@@ -11,8 +11,8 @@ import EmptyState from "../EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
 import MenuRow from "../MenuRow";
 import MenuSection from "../MenuSection";
+import QueuedWriteList from "../outbox/QueuedWriteList";
 import PagedList from "../PagedList";
-import QueuedWriteList from "../questions/QueuedWriteList";
 import SectionLabel from "../SectionLabel";
 import FormRow from "./FormRow";
 

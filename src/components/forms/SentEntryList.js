@@ -4,8 +4,8 @@ import { ENTRY_KIND } from "../../hooks/forms/formWrites";
 import { useEntries } from "../../hooks/forms/useEntries";
 import { useQueuedWrites } from "../../hooks/outbox/useQueuedWrites";
 import EmptyState from "../EmptyState";
+import QueuedWriteList from "../outbox/QueuedWriteList";
 import PagedList from "../PagedList";
-import QueuedWriteList from "../questions/QueuedWriteList";
 import EntryRow from "./EntryRow";
 
 /** The user's own entries, below those that are still in the outbox. */

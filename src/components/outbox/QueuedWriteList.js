@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { useQueuedWrites } from "../../hooks/outbox/useQueuedWrites";
-import WritePanel from "../outbox/WritePanel";
+import WritePanel from "./WritePanel";
 
 /** The outbox's writes that satisfy `isMatch`, each marked as pending or failed. */
 export default function QueuedWriteList({ isMatch, className }) {
