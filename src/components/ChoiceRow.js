@@ -26,7 +26,6 @@ export default function ChoiceRow({
   value,
   onChange,
   role = "checkbox",
-  disabled,
   className,
 }) {
   return (
@@ -35,7 +34,7 @@ export default function ChoiceRow({
       aria-checked={value}
       aria-label={label}
       accessibilityHint={hint}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
       className={joinClasses("min-h-11 flex-row items-center gap-3 rounded-xl py-1.5", className)}
     >

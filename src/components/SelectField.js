@@ -10,8 +10,7 @@ export default function SelectField({
   options,
   value,
   onChange,
-  placeholder,
-  disabled,
+
   className,
 }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -20,9 +19,9 @@ export default function SelectField({
       <FieldButton
         label={label}
         text={options.find((option) => option.value === value)?.label}
-        placeholder={placeholder}
+
         hasError={Boolean(error)}
-        disabled={disabled}
+
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

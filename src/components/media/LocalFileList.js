@@ -2,7 +2,6 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getMediaKind } from "../../../common/media";
-import { joinClasses } from "../../helpers/classNames";
 import { useUploadProgress } from "../../hooks/outbox/useQueuedWrites";
 import IconButton from "../IconButton";
 import FileIcon from "./FileIcon";
@@ -34,10 +33,10 @@ function LocalFileRow({ file, onRemove }) {
 }
 
 /** Chosen, queued or stored `files`, with upload progress. `onRemove(file)` adds a button to each. */
-export default function LocalFileList({ files, onRemove, className }) {
+export default function LocalFileList({ files, onRemove }) {
   if (files.length === 0) return null;
   return (
-    <View className={joinClasses("gap-2", className)}>
+    <View className="gap-2">
       {files.map((file) => (
         <LocalFileRow key={file.id} file={file} onRemove={onRemove} />
       ))}

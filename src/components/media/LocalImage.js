@@ -3,7 +3,7 @@ import useLocalImageUri from "../../hooks/media/useLocalImageUri";
 import FillImage from "./FillImage";
 
 /** A chosen or queued image, or a video's poster, that fills its parent. */
-export default function LocalImage({ file, alt = "", contentFit = "cover" }) {
+export default function LocalImage({ file }) {
   const uri = useLocalImageUri(file);
   const [failedUri, setFailedUri] = useState(null);
   if (!uri || uri === failedUri) return null;
@@ -11,8 +11,8 @@ export default function LocalImage({ file, alt = "", contentFit = "cover" }) {
     <FillImage
       source={{ uri }}
       cachePolicy="none"
-      contentFit={contentFit}
-      alt={alt}
+      contentFit="cover"
+      alt=""
       onError={() => setFailedUri(uri)}
     />
   );
