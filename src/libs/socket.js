@@ -34,7 +34,7 @@ export function maintainSocket() {
     reconnectTimer = setTimeout(() => socket.connect(), getRetryDelay(++failureCount));
   }
 
-  function followConnection(isOnline) {
+  function applyOnlineState(isOnline) {
     clearTimeout(reconnectTimer);
     // A socket that outlives an outage may be dead, and its ping timeout would take 45 s to tell.
     if (isOnline) socket.connect();
@@ -44,14 +44,14 @@ export function maintainSocket() {
   socket.on("connect", resetBackoff);
   socket.on("disconnect", handleConnectionLoss);
   socket.on("connect_error", handleConnectionLoss);
-  const unsubscribe = onlineManager.subscribe(followConnection);
-  followConnection(onlineManager.isOnline());
+  const unsubscribe = onlineManager.subscribe(applyOnlineState);
+  applyOnlineState(onlineManager.isOnline());
 
   return () => {
     unsubscribe();
     socket.off("connect", resetBackoff);
     socket.off("disconnect", handleConnectionLoss);
     socket.off("connect_error", handleConnectionLoss);
-    followConnection(false);
+    applyOnlineState(false);
   };
 }

@@ -3,7 +3,7 @@ import { i18n } from "../../libs/i18n";
 import { enqueueWrite } from "../../libs/outbox";
 import { submitAction } from "../../libs/outbox/submitAction";
 import { showErrorToast } from "../../libs/toast";
-import { buildItemWrite, buildVersionWrite, confirmDeletion } from "./writes";
+import { createItemWrite, createVersionWrite, confirmDeletion } from "./writes";
 
 export function deleteFolder(folder) {
   return confirmDeletion(folder, {
@@ -42,7 +42,10 @@ export function deleteVersion(version) {
 }
 
 function restoreItem(item, url) {
-  const write = buildItemWrite(item, { kind: "documentRestore", request: { method: "POST", url } });
+  const write = createItemWrite(item, {
+    kind: "documentRestore",
+    request: { method: "POST", url },
+  });
   return submitAction(write, i18n.t("documents.restored"));
 }
 
@@ -51,9 +54,9 @@ export const restoreDocument = (document) =>
   restoreItem(document, `/documents/${document.id}/restore`);
 
 export function restoreVersion(document, version) {
-  return submitAction(buildVersionWrite(document, version.file.id), i18n.t("documents.restored"));
+  return submitAction(createVersionWrite(document, version.file.id), i18n.t("documents.restored"));
 }
 
 export function uploadVersion(document, file) {
-  return enqueueWrite(buildVersionWrite(document, file.id, [file])).catch(showErrorToast);
+  return enqueueWrite(createVersionWrite(document, file.id, [file])).catch(showErrorToast);
 }

@@ -1,13 +1,13 @@
 import { confirmAction } from "../../libs/confirmation";
 import { i18n } from "../../libs/i18n";
 import { submitWrite } from "../../libs/outbox";
-import { buildItemWrite, buildUploadWrite } from "./writes";
+import { createItemWrite, createUploadWrite } from "./writes";
 
 // Each function resolves to the outcome of `submitWrite`, or to null when the editor declines.
 
 async function submitMove(item, { kind, url, data, routeName, replacesId }) {
   function submitRequest(allowWiderAudience) {
-    const write = buildItemWrite(item, {
+    const write = createItemWrite(item, {
       kind,
       request: { method: "PATCH", url, data: { ...data, allowWiderAudience } },
       editRoute: { name: routeName, params: { id: item.id } },
@@ -51,5 +51,5 @@ export function moveFolder(folder, targetFolder, replacesId) {
 
 /** Sends the file of a refused upload to another folder. */
 export function moveUpload(write, targetFolder) {
-  return submitWrite(buildUploadWrite(targetFolder, write.files[0]), { replacesId: write.id });
+  return submitWrite(createUploadWrite(targetFolder, write.files[0]), { replacesId: write.id });
 }

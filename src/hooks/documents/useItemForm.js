@@ -7,7 +7,7 @@ import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
-import { buildItemWrite } from "./writes";
+import { createItemWrite } from "./writes";
 
 const useRefusedWrite = () => useQueuedWrite(useRoute().params?.writeId);
 
@@ -35,7 +35,7 @@ export function useNewFolderForm(parentId) {
     { name: "", audienceGroupIds: parentId ? null : [] },
     (values) => {
       const folder = { ...values, id: refusedId ?? createId(), parentId };
-      return buildItemWrite(folder, {
+      return createItemWrite(folder, {
         kind: "folderCreate",
         request: { method: "POST", url: "/folders", data: folder },
         editRoute: { name: "NewFolder", params: { parentId } },
@@ -48,7 +48,7 @@ export function useFolderForm({ id, parentId, name, audienceGroupIds, groupNames
   const hasParentAudience = parentId !== null && groupNames === null;
   const storedValues = { name, audienceGroupIds: hasParentAudience ? null : audienceGroupIds };
   return useItemForm(folderFormSchema, storedValues, (values) =>
-    buildItemWrite(
+    createItemWrite(
       { id, ...values },
       {
         kind: "folderChange",
@@ -61,7 +61,7 @@ export function useFolderForm({ id, parentId, name, audienceGroupIds, groupNames
 
 export function useDocumentForm({ id, title }) {
   return useItemForm(documentFormSchema, { title }, (values) =>
-    buildItemWrite(
+    createItemWrite(
       { id, ...values },
       {
         kind: "documentRename",

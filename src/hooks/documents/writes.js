@@ -11,7 +11,7 @@ const CHANGE_ORDER_KEY = "documents";
 const UPLOAD_ORDER_KEY = "documentUploads";
 
 /** Completes `write`, a change of `item`, which is a folder or a document. */
-export function buildItemWrite(item, write) {
+export function createItemWrite(item, write) {
   return {
     orderKey: CHANGE_ORDER_KEY,
     invalidates: [FOLDERS_KEY, FILES_KEY],
@@ -27,7 +27,7 @@ export function useItemWrites(itemId) {
 
 /** Asks with `message`, then deletes `url`. Resolves to whether the deletion was submitted. */
 export function confirmDeletion(item, { kind, url, message }) {
-  const write = buildItemWrite(item, { kind, request: { method: "DELETE", url } });
+  const write = createItemWrite(item, { kind, request: { method: "DELETE", url } });
   const question = {
     title: i18n.t("documents.deleteTitle", { name: write.summary }),
     message,
@@ -37,7 +37,7 @@ export function confirmDeletion(item, { kind, url, message }) {
   return submitAction(write, i18n.t("common.deleted"), question);
 }
 
-export function buildUploadWrite(folder, file) {
+export function createUploadWrite(folder, file) {
   return {
     kind: "documentUpload",
     // Uploads have their own key, so that a large file does not delay a rename.
@@ -56,13 +56,13 @@ export function buildUploadWrite(folder, file) {
 /** Queues one write for each file, so that a refused file holds up no other. */
 export async function uploadDocuments(folder, files) {
   await Promise.all(
-    files.map((file) => enqueueWrite(buildUploadWrite(folder, file)).catch(showErrorToast)),
+    files.map((file) => enqueueWrite(createUploadWrite(folder, file)).catch(showErrorToast)),
   );
 }
 
 /** Makes `mediaId` the current version. `files` holds the local file if it must be uploaded first. */
-export function buildVersionWrite(document, mediaId, files = []) {
-  return buildItemWrite(document, {
+export function createVersionWrite(document, mediaId, files = []) {
+  return createItemWrite(document, {
     kind: "documentVersion",
     orderKey: UPLOAD_ORDER_KEY,
     request: {

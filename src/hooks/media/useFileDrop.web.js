@@ -13,7 +13,7 @@ export default function useFileDrop(elementRef, { disabled, onPickedFiles }) {
   // Each descendant fires its own dragenter and dragleave.
   const [dragDepth, setDragDepth] = useState(0);
 
-  const takeFiles = useEffectEvent((event, dataTransfer) => {
+  const handleTransfer = useEffectEvent((event, dataTransfer) => {
     // A nested zone or an editor has already taken them.
     if (event.defaultPrevented || !hasFiles(dataTransfer)) return;
     if (event.type === "paste" && isFormattedText(dataTransfer)) return;
@@ -38,8 +38,8 @@ export default function useFileDrop(elementRef, { disabled, onPickedFiles }) {
     });
     addListener("dragleave", () => setDragDepth((depth) => Math.max(depth - 1, 0)));
     addListener("drop", () => setDragDepth(0), { capture: true });
-    addListener("drop", (event) => takeFiles(event, event.dataTransfer));
-    addListener("paste", (event) => takeFiles(event, event.clipboardData));
+    addListener("drop", (event) => handleTransfer(event, event.dataTransfer));
+    addListener("paste", (event) => handleTransfer(event, event.clipboardData));
     return () => controller.abort();
   }, [disabled, elementRef]);
 

@@ -10,7 +10,7 @@ import {
 } from "../../helpers/planner/items";
 import { useCurrentUser } from "../people/useCurrentUser";
 import { createBucketQuery, ITEM_TYPES } from "./queries";
-import { useItemWrites } from "./writes";
+import { usePlannerWrites } from "./writes";
 
 const createSelector = (type) => (bucket) =>
   ITEM_TYPES[type].readBucket(bucket).map((entity) => toItem(type, entity));
@@ -42,7 +42,7 @@ function combineBuckets(queries) {
  */
 export default function useCalendarItems({ firstDay, lastDay, filter }) {
   const userId = useCurrentUser().id;
-  const writes = useItemWrites();
+  const writes = usePlannerWrites();
   const bucketIndexes = listBucketIndexes(getDaysPeriod(firstDay, lastDay));
   const { buckets, loadState, retryLoad } = useQueries({
     queries: listFilterTypes(filter).flatMap((type) =>

@@ -4,7 +4,7 @@ import { isAccessError } from "../../api/errors";
 import { applyQueuedWrites, toItem } from "../../helpers/planner/items";
 import { queryClient } from "../../libs/queryClient";
 import { getBucketsKey, getDetailKey, ITEM_TYPES } from "./queries";
-import { useItemWrites } from "./writes";
+import { usePlannerWrites } from "./writes";
 
 /** The newest copy of an entity in the cached buckets, as `{ entity, updatedAt }`. */
 function findListedCopy(type, id) {
@@ -23,7 +23,7 @@ function findListedCopy(type, id) {
  * while it is the newer one, so whatever the calendar shows also opens offline.
  */
 export default function usePlannerItem(type, id) {
-  const writes = useItemWrites().filter((write) => write.context.id === id);
+  const writes = usePlannerWrites().filter((write) => write.context.id === id);
   const isQueuedCreate = writes.some(
     (write) => write.request.method === "POST" && write.state !== "sent",
   );

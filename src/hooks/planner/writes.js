@@ -11,7 +11,7 @@ const FORM_SCREENS = {
 };
 
 /** The fields that every write to `item` has. */
-function describeWrite({ type, id, title }, entity) {
+function getSharedWriteFields({ type, id, title }, entity) {
   return {
     orderKey: `${type}:${id}`,
     invalidates: [ITEM_TYPES[type].queryKey],
@@ -38,27 +38,27 @@ export function saveItem({ type, original, values, displayFields, refusedWrite }
         editRoute: { name: FORM_SCREENS[type].create },
       };
   return submitWrite(
-    { kind: type, ...describeWrite(entity, entity), ...target },
+    { kind: type, ...getSharedWriteFields(entity, entity), ...target },
     { replacesId: refusedWrite?.id },
   );
 }
 
 export function cancelBooking(booking) {
   const request = { method: "PATCH", url: `/bookings/${booking.id}`, data: { state: "cancelled" } };
-  return submitWrite({ kind: "bookingCancel", request, ...describeWrite(booking) });
+  return submitWrite({ kind: "bookingCancel", request, ...getSharedWriteFields(booking) });
 }
 
 export function deleteEvent(event) {
   const request = { method: "DELETE", url: `/events/${event.id}` };
-  return submitWrite({ kind: "eventDelete", request, ...describeWrite(event) });
+  return submitWrite({ kind: "eventDelete", request, ...getSharedWriteFields(event) });
 }
 
 export function answerEvent(event, answer) {
   const request = { method: "PUT", url: `/events/${event.id}/answer`, data: { answer } };
-  return enqueueWrite({ kind: "eventAnswer", request, ...describeWrite(event) });
+  return enqueueWrite({ kind: "eventAnswer", request, ...getSharedWriteFields(event) });
 }
 
-export function useItemWrites() {
+export function usePlannerWrites() {
   return useQueuedWrites((write) => ITEM_WRITE_KINDS.includes(write.kind));
 }
 

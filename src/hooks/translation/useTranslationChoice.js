@@ -4,7 +4,7 @@ import { useSyncExternalStore } from "react";
 const choiceByContentId = new Map();
 const listeners = new Set();
 
-function subscribe(listener) {
+function subscribeToChoices(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -14,7 +14,7 @@ function subscribe(listener) {
  * and undefined until the user chooses. It lasts until the app closes.
  */
 export default function useTranslationChoice(contentId) {
-  const choice = useSyncExternalStore(subscribe, () => choiceByContentId.get(contentId));
+  const choice = useSyncExternalStore(subscribeToChoices, () => choiceByContentId.get(contentId));
 
   function setChoice(isRequested) {
     choiceByContentId.set(contentId, isRequested);

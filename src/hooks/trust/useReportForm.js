@@ -8,7 +8,7 @@ import { useQueuedWrite } from "../outbox/useQueuedWrites";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
 
-function buildReportWrite({ target, reason }) {
+function createReportWrite({ target, reason }) {
   return {
     kind: "report",
     request: { method: "POST", url: "/reports", data: { id: createId(), target, reason } },
@@ -26,7 +26,7 @@ export default function useReportForm({ type, id, writeId }) {
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   const submitForm = form.createSubmitHandler(async (input) => {
-    const result = await submitWrite(buildReportWrite(input), { replacesId: writeId });
+    const result = await submitWrite(createReportWrite(input), { replacesId: writeId });
     showWriteToast(result, t("reports.sent"));
     allowLeaving();
     navigation.goBack();

@@ -9,10 +9,10 @@ export function createWriteQueue({ store, fileStore, onChange }) {
   let lastOperation = Promise.resolve();
 
   /** Makes calls run in turn, so that a slow file copy cannot reorder two writes. */
-  function serialize(operation) {
+  function serializeCalls(operation) {
     return (...parameters) => {
-      const run = () => operation(...parameters);
-      lastOperation = lastOperation.then(run, run);
+      const runOperation = () => operation(...parameters);
+      lastOperation = lastOperation.then(runOperation, runOperation);
       return lastOperation;
     };
   }
@@ -31,7 +31,7 @@ export function createWriteQueue({ store, fileStore, onChange }) {
     await Promise.all(files.filter((file) => !usedIds.has(file.id)).map(fileStore.remove));
   }
 
-  async function add({ files = [], ...fields }) {
+  async function addWrite({ files = [], ...fields }) {
     try {
       return await saveWrite({
         ...fields,
@@ -50,13 +50,13 @@ export function createWriteQueue({ store, fileStore, onChange }) {
     }
   }
 
-  async function update(id, changes) {
+  async function updateWrite(id, changes) {
     // Reading the store keeps a write that another tab has removed from coming back.
     const write = await store.get(id);
     if (write) await saveWrite({ ...write, ...changes });
   }
 
-  async function remove(id) {
+  async function removeWrite(id) {
     const files = writesById.get(id)?.files ?? [];
     await store.remove(id);
     writesById.delete(id);
@@ -65,7 +65,7 @@ export function createWriteQueue({ store, fileStore, onChange }) {
   }
 
   /** Reads the store again, and returns the writes that another tab has removed from it. */
-  async function reload() {
+  async function reloadWrites() {
     const previousWrites = getWrites();
     const writes = (await store.getValues()).sort(compareWrites);
     if (JSON.stringify(writes) === JSON.stringify(previousWrites)) return [];
@@ -76,9 +76,9 @@ export function createWriteQueue({ store, fileStore, onChange }) {
 
   return {
     getWrites,
-    add: serialize(add),
-    update: serialize(update),
-    remove: serialize(remove),
-    reload: serialize(reload),
+    add: serializeCalls(addWrite),
+    update: serializeCalls(updateWrite),
+    remove: serializeCalls(removeWrite),
+    reload: serializeCalls(reloadWrites),
   };
 }

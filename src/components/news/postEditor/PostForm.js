@@ -47,7 +47,7 @@ export default function PostForm({ title, session, channels, onRestart }) {
   }
 
   // Phones move a focused TextInput above the keyboard, but not a focused web view.
-  function revealBody() {
+  function scrollToBody() {
     if (Platform.OS !== "web") scrollRef.current.scrollTo({ y: bodyOffset.current });
   }
 
@@ -73,7 +73,7 @@ export default function PostForm({ title, session, channels, onRestart }) {
               getLocalImages={() => form.getValues("bodyImages")}
               onImages={(files) => appendFiles("bodyImages", files)}
               onOtherFiles={addDroppedFiles}
-              onFocus={revealBody}
+              onFocus={scrollToBody}
             />
           </View>
           <FormField form={form} name="preview" component={PreviewField} />
