@@ -9,6 +9,7 @@ import {
 import { createPdf } from "../server/media/fixtures.js";
 import { clickButton, expectText, findText } from "../support/browser.js";
 import { dropFiles } from "../support/browserFiles.js";
+import { waitForStoredKey } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import {
   expectInViewport,
@@ -96,9 +97,7 @@ test("a draft and its file survive a reload", async () => {
   const page = await openChat(sender, chat);
   await findComposer(page).fill("Half a sentence");
   await dropFiles(findComposer(page), [{ name: "plan.pdf", content: createPdf() }]);
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.includes("chatFiles")),
-  );
+  await waitForStoredKey(page, "chatFiles");
   await page.reload();
   await expectText(page, "plan.pdf");
   assert.equal(await findComposer(page).inputValue(), "Half a sentence");

@@ -17,6 +17,7 @@ import {
   waitForServiceWorker,
 } from "../support/browser.js";
 import { chooseFiles, dropFiles } from "../support/browserFiles.js";
+import { waitForStoredKey } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -36,10 +37,7 @@ function findScrollParent(element) {
 
 /** Waits until the offline copy holds the list of `folder`, then disconnects. */
 async function goOfflineAfterSync(page, folder) {
-  await page.waitForFunction(
-    (id) => Object.keys(localStorage).some((key) => key.includes(id)),
-    folder.id,
-  );
+  await waitForStoredKey(page, folder.id);
   await page.context().setOffline(true);
 }
 

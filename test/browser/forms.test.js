@@ -3,26 +3,18 @@ import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { createForm } from "../server/forms/fixtures.js";
 import { createJpeg } from "../server/media/fixtures.js";
-import { clickButton, expectText, waitForServiceWorker } from "../support/browser.js";
+import { clickButton, expectText, fillField, waitForServiceWorker } from "../support/browser.js";
 import { chooseFiles } from "../support/browserFiles.js";
+import { waitForStoredText } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { parseCsv } from "../support/parseCsv.js";
 
 const { server, openPage } = await startBrowserSuite();
 
-const fillField = (page, name, text) => page.getByRole("textbox", { name, exact: true }).fill(text);
-
 async function addPhoto(page) {
   const photo = { name: "gate.jpg", mimeType: "image/jpeg", content: await createJpeg() };
   await chooseFiles(page.getByRole("button", { name: "Add photo" }), [photo]);
   await expectText(page, "gate.jpg");
-}
-
-function waitForStoredText(page, text) {
-  return page.waitForFunction(
-    (expectedText) => Object.values(localStorage).some((value) => value.includes(expectedText)),
-    text,
-  );
 }
 
 /** A new form, open on the phone of the one employee in its audience. */

@@ -13,13 +13,13 @@ import { createHeic } from "../server/media/heicFixture.js";
 import { clickButton, expectText } from "../support/browser.js";
 import { chooseFiles, dropFiles, pasteFiles } from "../support/browserFiles.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
+import { findComposer } from "../support/chatPage.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 const RTF_NAME = "Prüfplan Łódź.rtf";
 
 const { server, openPage } = await startBrowserSuite();
 
-const findComposer = (page) => page.getByRole("textbox", { name: "Message" });
 const uploadRtf = (user) => user.uploadFile(RTF_NAME, "{\\rtf1 Plan}");
 
 /** Opens a chat in which the other person has sent the result of each of `uploaders`. */

@@ -5,9 +5,9 @@ import { promisify } from "node:util";
 import { createPdf } from "../server/media/fixtures.js";
 import { clickButton, expectText, findText, launchBrowser, signIn } from "../support/browser.js";
 import { dropFiles } from "../support/browserFiles.js";
+import { findTitleInput, publishPost, startPost, tagPerson } from "../support/newsEditorPage.js";
+import { expectLockout } from "../support/signInPage.js";
 import { startTestServer } from "../support/testServer.js";
-import { expectLockout } from "./lockout.js";
-import { findTitleInput, publishPost, startPost, tagPerson } from "./newsEditor.js";
 
 const NEW_PASSWORD = "pallet-in-aisle-12";
 const CREATE_COMPANY_SCRIPT = fileURLToPath(

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createNewsFixture } from "../server/news/fixtures.js";
 import { clickButton, expectNoText, expectText, findText } from "../support/browser.js";
+import { waitForStoredText } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -21,9 +22,7 @@ async function openSyncedFeed() {
   const fixture = await createNewsFixture(server);
   const post = await fixture.createPost({ title: "Older post" });
   const page = await openPage({ user: fixture.reader });
-  await waitUntil(() =>
-    page.evaluate(() => Object.values(localStorage).join().includes("bodyHtml")),
-  );
+  await waitForStoredText(page, "bodyHtml");
   return { ...fixture, post, page };
 }
 

@@ -5,8 +5,13 @@ import { createNewsFixture } from "../server/news/fixtures.js";
 import { clickButton, expectText } from "../support/browser.js";
 import { chooseFiles } from "../support/browserFiles.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
+import {
+  findBodyInput,
+  findTitleInput,
+  publishPost,
+  startPost,
+} from "../support/newsEditorPage.js";
 import { waitUntil } from "../support/waitUntil.js";
-import { findBodyInput, findTitleInput, publishPost, startPost } from "./newsEditor.js";
 
 const { server, openPage } = await startBrowserSuite();
 

@@ -14,6 +14,7 @@ import {
   findText,
   waitForServiceWorker,
 } from "../support/browser.js";
+import { waitForStoredText } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { fillBookingForm } from "../support/plannerPage.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -31,19 +32,13 @@ async function readDateTime(page, label) {
   return `${date} ${await page.getByLabel(`${label}: time`).inputValue()}`;
 }
 
-function waitForOfflineCopy(page, text) {
-  return waitUntil(() =>
-    page.evaluate((needle) => Object.values(localStorage).join().includes(needle), text),
-  );
-}
-
 /** Books FORM_SLOT of a new resource as a new user without a connection. */
 async function bookOffline(resourceName) {
   const user = await server.createUser();
   const resource = await createResource(admin, { name: resourceName });
   const page = await openPage({ user, path: `planner?day=${FORM_SLOT.day}&filter=mine` });
   await expectText(page, "Nothing planned");
-  await waitForOfflineCopy(page, resourceName);
+  await waitForStoredText(page, resourceName);
   await page.context().setOffline(true);
   await fillBookingForm(page, { title: "Team talk", resourceName, ...FORM_SLOT });
   await clickButton(page, "Book");
@@ -139,7 +134,7 @@ test("after a reload with no network, next month's booking shows and opens", asy
   });
   const page = await openPage({ user, path: "more", serviceWorkers: "allow" });
   await waitForServiceWorker(page);
-  await waitForOfflineCopy(page, "Bring the logbook");
+  await waitForStoredText(page, "Bring the logbook");
   await page.context().setOffline(true);
   await page.goto(`${server.url}/app/planner?day=${day}&filter=mine`);
   await findText(page, "Shift handover").click();

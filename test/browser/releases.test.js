@@ -7,6 +7,7 @@ import { serveWebBuild } from "../../server/lib/webApp.js";
 import { THUMBNAIL_CACHE_NAME } from "../../src/constants/caches.js";
 import { uploadImage } from "../server/media/fixtures.js";
 import { clickButton, expectText, waitForServiceWorker } from "../support/browser.js";
+import { waitForStoredKey } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -32,7 +33,7 @@ async function openInstalledPage(user) {
   });
   await expectText(page, "Everything is sent");
   await waitForServiceWorker(page);
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('["me"]')));
+  await waitForStoredKey(page, '["me"]');
   return page;
 }
 

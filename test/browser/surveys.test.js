@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { answerSurvey, createSurvey, SURVEY_QUESTIONS } from "../server/surveys/fixtures.js";
-import { clickButton, expectNoText, expectText } from "../support/browser.js";
+import { clickButton, expectNoText, expectText, fillField } from "../support/browser.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { waitUntil } from "../support/waitUntil.js";
 
@@ -22,8 +22,6 @@ async function sendAnswers(page) {
   await page.getByRole("radio", { name: "Late" }).click();
   await clickButton(page, "Send answers");
 }
-
-const fillField = (page, name, text) => page.getByRole("textbox", { name, exact: true }).fill(text);
 
 test("an editor builds, reorders, previews and opens a survey", async () => {
   const editor = await server.createUser({ role: "editor" });

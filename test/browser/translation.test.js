@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { createCard } from "../server/cards/fixtures.js";
 import { clickButton, expectText, findText, waitForServiceWorker } from "../support/browser.js";
+import { waitForStoredText } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 
 const { server, openPage } = await startBrowserSuite();
@@ -49,7 +50,7 @@ test("a translation that was seen is available after an offline reload", async (
   const page = await openGermanCard("Danke für die Geduld", { serviceWorkers: "allow" });
   await waitForServiceWorker(page);
   await clickButton(page, "Translate");
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("[en] Danke"));
+  await waitForStoredText(page, "[en] Danke");
   await page.context().setOffline(true);
   await page.reload();
   await clickButton(page, "Translate");

@@ -83,6 +83,10 @@ export function clickButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
+export function fillField(page, name, text) {
+  return page.getByRole("textbox", { name, exact: true }).fill(text);
+}
+
 /** Locates visible text. Screens lower in a stack stay in the page, hidden. */
 export function findText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });

@@ -1,7 +1,7 @@
 import { test } from "node:test";
 import { startBrowserSuite } from "../../support/browserSuite.js";
+import { expectLockout } from "../../support/signInPage.js";
 import { TEST_PASSWORD } from "../../support/testPassword.js";
-import { expectLockout } from "../lockout.js";
 
 const { server, openPage } = await startBrowserSuite();
 

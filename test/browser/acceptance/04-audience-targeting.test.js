@@ -2,7 +2,7 @@ import { test } from "node:test";
 import { createNewsFixture } from "../../server/news/fixtures.js";
 import { expectText } from "../../support/browser.js";
 import { startBrowserSuite } from "../../support/browserSuite.js";
-import { publishPost, startPost } from "../newsEditor.js";
+import { publishPost, startPost } from "../../support/newsEditorPage.js";
 
 const { server, openPage } = await startBrowserSuite();
 

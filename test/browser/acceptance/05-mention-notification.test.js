@@ -2,7 +2,7 @@ import { test } from "node:test";
 import { createNewsFixture } from "../../server/news/fixtures.js";
 import { clickButton, findText } from "../../support/browser.js";
 import { startBrowserSuite } from "../../support/browserSuite.js";
-import { publishPost, startPost, tagPerson } from "../newsEditor.js";
+import { publishPost, startPost, tagPerson } from "../../support/newsEditorPage.js";
 
 const { server, openPage } = await startBrowserSuite();
 

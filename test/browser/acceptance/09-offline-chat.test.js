@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createConversation, listMessageTexts, sendMessage } from "../../server/chats/fixtures.js";
 import { waitForServiceWorker } from "../../support/browser.js";
+import { waitForStoredKey } from "../../support/browserStorage.js";
 import { startBrowserSuite } from "../../support/browserSuite.js";
 import { findMessageText, goOffline, sendText } from "../../support/chatPage.js";
 
@@ -34,9 +35,7 @@ for (const viewport of ["phone", "desktop"]) {
 test("Offline chat with a reload while offline", async () => {
   const scenario = await sendWhileOffline({ serviceWorkers: "allow" });
   const { page } = scenario;
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.includes("timeline")),
-  );
+  await waitForStoredKey(page, "timeline");
   await page.reload();
   await findMessageText(page, "Where are you?").waitFor();
   await findMessageText(page, "pending").waitFor();

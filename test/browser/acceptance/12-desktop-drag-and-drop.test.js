@@ -4,7 +4,7 @@ import { createNewsFixture } from "../../server/news/fixtures.js";
 import { expectText } from "../../support/browser.js";
 import { dropFiles } from "../../support/browserFiles.js";
 import { startBrowserSuite } from "../../support/browserSuite.js";
-import { findBodyInput, publishPost, startPost } from "../newsEditor.js";
+import { findBodyInput, publishPost, startPost } from "../../support/newsEditorPage.js";
 
 const { server, openPage } = await startBrowserSuite();
 const FILE_NAME = "Prüfplan Łódź.pdf";

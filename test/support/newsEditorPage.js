@@ -1,4 +1,4 @@
-import { clickButton } from "../support/browser.js";
+import { clickButton } from "./browser.js";
 
 export const findBodyInput = (page) => page.getByRole("textbox", { name: "Text", exact: true });
 export const findTitleInput = (page) => page.getByRole("textbox", { name: "Title", exact: true });

@@ -1,4 +1,4 @@
-import { expectText, signIn } from "../support/browser.js";
+import { expectText, signIn } from "./browser.js";
 
 /** Enters five wrong passwords, and fails unless the correct `password` then shows the lock message. */
 export async function expectLockout(page, username, password) {
