@@ -7,6 +7,7 @@ import {
   listMessageTexts,
 } from "../server/chats/fixtures.js";
 import { createPdf } from "../server/media/fixtures.js";
+import { listNotifications } from "../server/notifications/fixtures.js";
 import { clickButton, expectText, findText } from "../support/browser.js";
 import { dropFiles } from "../support/browserFiles.js";
 import { waitForStoredKey } from "../support/browserStorage.js";
@@ -23,7 +24,7 @@ import { waitUntil } from "../support/waitUntil.js";
 const { server, openPage } = await startBrowserSuite();
 
 const openChat = (user, chat, viewport) => openPage({ user, path: `chats/${chat.id}`, viewport });
-const countNotifications = async (user) => (await user.get("/notifications")).body.items.length;
+const countNotifications = async (user) => (await listNotifications(user)).length;
 
 async function createLongConversation() {
   const conversation = await createConversation(server);

@@ -6,9 +6,9 @@ import {
   createLibrary,
   createSubfolder,
   insertDocumentCopies,
-  listIds,
 } from "../server/documents/fixtures.js";
 import { createJpeg, createPdf, createProgram } from "../server/media/fixtures.js";
+import { listIds } from "../support/apiReads.js";
 import {
   clickButton,
   expectNoText,

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { listPages } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { uploadPdf } from "../media/fixtures.js";
+import { listNotifications } from "../notifications/fixtures.js";
 import {
   createConversation,
   createGroupChat,
@@ -16,14 +18,7 @@ after(() => server.stop());
 
 /** Follows `next` and returns the seq values of each page. */
 async function listSeqPages(user, path) {
-  const pages = [];
-  let after = "";
-  while (after !== null) {
-    const { body } = await user.get(`${path}&after=${after}`);
-    pages.push(body.items.map((message) => message.seq));
-    after = body.next;
-  }
-  return pages;
+  return (await listPages(user, path)).map((messages) => messages.map(({ seq }) => seq));
 }
 
 const HISTORY_QUERIES = [
@@ -87,7 +82,7 @@ test("a withdrawal removes the message's notification", async () => {
     mentionedUserIds: [recipient.id],
   });
   await sender.delete(getMessagePath(message));
-  assert.deepEqual((await recipient.get("/notifications")).body.items, []);
+  assert.deepEqual(await listNotifications(recipient), []);
 });
 
 test("repeating the send of a withdrawn message does not restore it", async () => {
@@ -101,7 +96,7 @@ test("an edit notifies a newly mentioned member", async () => {
   const { sender, recipient, chat } = await createConversation(server);
   const path = getMessagePath(await sendMessage(sender, chat));
   await sender.patch(path, { text: "Hello @Ben Roth", mentionedUserIds: [recipient.id] });
-  assert.equal((await recipient.get("/notifications")).body.items.length, 1);
+  assert.equal((await listNotifications(recipient)).length, 1);
 });
 
 test("an edit cannot leave a message empty", async () => {

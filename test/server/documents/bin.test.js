@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { PURGE_BIN_JOB } from "../../../server/documents/routes.js";
+import { getStatus, listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
-import { createDocument, createLibrary, createSubfolder, getStatus, listIds } from "./fixtures.js";
+import { createDocument, createLibrary, createSubfolder } from "./fixtures.js";
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
+import { getStatus, listAllItems, listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { createPdf } from "../media/fixtures.js";
 import {
@@ -9,23 +10,14 @@ import {
   createLibrary,
   createSubfolder,
   createVersion,
-  getStatus,
   insertDocumentCopies,
-  listIds,
 } from "./fixtures.js";
 
 const server = await startTestServer();
 after(() => server.stop());
 
 async function listAllTitles(user, path) {
-  const titles = [];
-  let cursor = "";
-  while (cursor !== null) {
-    const { body } = await user.get(`${path}&limit=100&after=${cursor}`);
-    titles.push(...body.items.map((item) => item.title));
-    cursor = body.next;
-  }
-  return titles;
+  return (await listAllItems(user, `${path}&limit=100`)).map(({ title }) => title);
 }
 
 test("the list shows a file under its own name", async () => {

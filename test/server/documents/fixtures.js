@@ -35,11 +35,3 @@ export async function insertDocumentCopies(database, document, count) {
     [document.id, count],
   );
 }
-
-export async function listIds(user, path) {
-  return (await user.get(path)).body.items.map((item) => item.id);
-}
-
-export async function getStatus(user, path) {
-  return (await user.get(path)).status;
-}

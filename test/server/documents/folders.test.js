@@ -3,15 +3,9 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { MAX_FOLDER_COUNT, MAX_FOLDER_DEPTH } from "../../../common/documents.js";
+import { getStatus, listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
-import {
-  createDocument,
-  createFolder,
-  createLibrary,
-  createSubfolder,
-  getStatus,
-  listIds,
-} from "./fixtures.js";
+import { createDocument, createFolder, createLibrary, createSubfolder } from "./fixtures.js";
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, describe, test } from "node:test";
+import { listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { uploadImage } from "../media/fixtures.js";
+import { listNotifications } from "../notifications/fixtures.js";
 import { createEntry, createForm } from "./fixtures.js";
 
 const server = await startTestServer();
@@ -18,10 +20,8 @@ async function createSubmission() {
   return { owner, sender, form, entry, patchEntry };
 }
 
-const listIds = async (user, path) => (await user.get(path)).body.items.map(({ id }) => id);
-
-async function listNotifications(user) {
-  return (await user.get("/notifications")).body.items.map(({ kind, target }) => [kind, target.id]);
+async function listKindsAndTargetIds(user) {
+  return (await listNotifications(user)).map(({ kind, target }) => [kind, target.id]);
 }
 
 describe("submitting", () => {
@@ -49,7 +49,7 @@ describe("submitting", () => {
 
   test("the owner is notified of an entry", async () => {
     const { owner, entry } = await createSubmission();
-    assert.deepEqual(await listNotifications(owner), [["formEntrySubmitted", entry.id]]);
+    assert.deepEqual(await listKindsAndTargetIds(owner), [["formEntrySubmitted", entry.id]]);
   });
 });
 
@@ -68,7 +68,7 @@ describe("handling", () => {
     const { sender, entry, patchEntry } = await createSubmission();
     await patchEntry({ state: "handled" });
     await patchEntry({ state: "handled" });
-    assert.deepEqual(await listNotifications(sender), [["formEntryHandled", entry.id]]);
+    assert.deepEqual(await listKindsAndTargetIds(sender), [["formEntryHandled", entry.id]]);
   });
 
   test("the answers and the reply each have their own language", async () => {

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MAX_OPEN_ELEMENTS } from "../../../server/lib/richText.js";
+import { listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
-import { createDocument, createLibrary, listIds } from "../documents/fixtures.js";
+import { createDocument, createLibrary } from "../documents/fixtures.js";
 import { createEvent } from "../planner/fixtures.js";
 import { OVERSIZED_NAME } from "./values.js";
 

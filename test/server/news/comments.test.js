@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { startTestServer } from "../../support/testServer.js";
+import { listNotifications } from "../notifications/fixtures.js";
 import { createNewsFixture } from "./fixtures.js";
 
 const server = await startTestServer();
@@ -34,7 +35,7 @@ test("a tag in a comment notifies with the post as target and the comment as sou
     text: "@Rita Reader",
     mentionedUserIds: [reader.id],
   });
-  const [{ target, source }] = (await reader.get("/notifications")).body.items;
+  const [{ target, source }] = await listNotifications(reader);
   assert.deepEqual([target.id, source.id], [post.id, comment.id]);
 });
 
@@ -46,7 +47,7 @@ test("a comment that tags someone outside the audience is refused and notifies n
     mentionedUserIds: [outsider.id],
   });
   assert.equal(response.body.code, "mention_not_allowed");
-  assert.deepEqual((await outsider.get("/notifications")).body.items, []);
+  assert.deepEqual(await listNotifications(outsider), []);
 });
 
 test("the tag search of a post offers only those who can see it", async () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
+import { listAllItems, listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { createChannel, createNewsFixture } from "./fixtures.js";
 
@@ -12,17 +13,9 @@ const FUTURE = "2099-01-01T00:00:00.000Z";
 const PAST = "2020-01-01T00:00:00.000Z";
 
 const getIds = (items) => items.map(({ id }) => id);
-const listIds = async (user, path = "/news") => getIds((await user.get(path)).body.items);
 
 async function listAllFeedIds(user, limit) {
-  const ids = [];
-  let cursor = "";
-  while (cursor !== null) {
-    const { body } = await user.get(`/news?limit=${limit}&after=${cursor}`);
-    ids.push(...getIds(body.items));
-    cursor = body.next;
-  }
-  return ids;
+  return getIds(await listAllItems(user, `/news?limit=${limit}`));
 }
 
 function setPublishAt(postId, publishAt) {
@@ -35,7 +28,10 @@ function setPublishAt(postId, publishAt) {
 test("a post is in the feed of its audience and of nobody else", async () => {
   const { reader, createPost } = await createNewsFixture(server);
   const post = await createPost();
-  assert.deepEqual([await listIds(reader), await listIds(admin)], [[post.id], []]);
+  assert.deepEqual(
+    [await listIds(reader, "/news"), await listIds(admin, "/news")],
+    [[post.id], []],
+  );
 });
 
 test("the feed carries a teaser that ends at a word, in place of the body", async () => {
@@ -91,14 +87,14 @@ test("an acknowledged post returns to its position by date", async () => {
   const olderPost = await createPost({ mustRead: true });
   const newerPost = await createPost();
   await reader.put(`/news/${olderPost.id}/acknowledgement`);
-  assert.deepEqual(await listIds(reader), [newerPost.id, olderPost.id]);
+  assert.deepEqual(await listIds(reader, "/news"), [newerPost.id, olderPost.id]);
 });
 
 test("a scheduled post is listed for its editors alone", async () => {
   const { editor, reader, createPost } = await createNewsFixture(server);
   const post = await createPost({ state: "scheduled", publishAt: FUTURE });
   assert.deepEqual(
-    [await listIds(editor, "/news?state=scheduled"), await listIds(reader)],
+    [await listIds(editor, "/news?state=scheduled"), await listIds(reader, "/news")],
     [[post.id], []],
   );
 });

@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { startTestServer } from "../../support/testServer.js";
 import { uploadImage, uploadPdf, uploadVideo } from "../media/fixtures.js";
+import { listNotifications } from "../notifications/fixtures.js";
 import { createChannel, createNewsFixture } from "./fixtures.js";
 
 const server = await startTestServer();
 after(() => server.stop());
 
 const createMentionHtml = (user) => `<p><span data-id="${user.id}">@${user.displayName}</span></p>`;
-const listNotifications = async (user) => (await user.get("/notifications")).body.items;
 
 test("a post without a state is a draft that readers cannot open", async () => {
   const { reader, createPost } = await createNewsFixture(server);

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startTestServer } from "../../support/testServer.js";
+import { listNotifications } from "../notifications/fixtures.js";
 import { createNewsFixture } from "./fixtures.js";
 
 const server = await startTestServer();
@@ -82,7 +83,7 @@ test("a reminder reaches only those who have not acknowledged", async () => {
   await reader.put(`${path}/acknowledgement`);
   await editor.create(`${path}/reminders`);
   assert.equal((await waitForEvent("notification")).kind, "postReminder");
-  assert.deepEqual((await reader.get("/notifications")).body.items, []);
+  assert.deepEqual(await listNotifications(reader), []);
 });
 
 test("a second reminder within an hour is refused", async () => {

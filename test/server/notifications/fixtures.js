@@ -1,4 +1,5 @@
 import { notifyUsers } from "../../../server/notifications/notify.js";
+import { listItems } from "../../support/apiReads.js";
 
 export function createNotification(server, user, overrides = {}) {
   return server.database.runTransaction((transaction) =>
@@ -9,4 +10,10 @@ export function createNotification(server, user, overrides = {}) {
       ...overrides,
     }),
   );
+}
+
+export const listNotifications = (user) => listItems(user, "/notifications");
+
+export async function listNotificationKinds(user) {
+  return (await listNotifications(user)).map((notification) => notification.kind);
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startTestServer } from "../../support/testServer.js";
-import { createNotification } from "./fixtures.js";
+import { createNotification, listNotifications } from "./fixtures.js";
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -17,13 +17,13 @@ test("a repeated notification is stored once", async () => {
   const user = await server.createUser();
   await createNotification(server, user);
   await createNotification(server, user);
-  assert.equal((await user.get("/notifications")).body.items.length, 1);
+  assert.equal((await listNotifications(user)).length, 1);
 });
 
 test("the actor is not notified", async () => {
   const user = await server.createUser();
   await createNotification(server, user, { actorId: user.id });
-  assert.deepEqual((await user.get("/notifications")).body.items, []);
+  assert.deepEqual(await listNotifications(user), []);
 });
 
 test("marking all as read leaves notifications newer than `until` unread", async () => {

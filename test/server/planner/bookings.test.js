@@ -4,13 +4,13 @@ import { after, test } from "node:test";
 import * as fc from "fast-check";
 import { hasOverlap, listBucketIndexes } from "../../../common/plannerPeriods.js";
 import { startTestServer } from "../../support/testServer.js";
+import { listNotificationKinds } from "../notifications/fixtures.js";
 import {
   buildBooking,
   buildPeriod,
   createBooking,
   createResource,
   insertDenseMonth,
-  listNotificationKinds,
 } from "./fixtures.js";
 
 const server = await startTestServer();

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { startTestServer } from "../../support/testServer.js";
-import { buildEvent, buildPeriod, createEvent, listNotificationKinds } from "./fixtures.js";
+import { listNotificationKinds } from "../notifications/fixtures.js";
+import { buildEvent, buildPeriod, createEvent } from "./fixtures.js";
 
 const MAY_DAY = {
   allDay: true,

@@ -49,7 +49,3 @@ export async function insertDenseMonth(server, user, firstDay) {
     [user.id, firstDay],
   );
 }
-
-export async function listNotificationKinds(user) {
-  return (await user.get("/notifications")).body.items.map((notification) => notification.kind);
-}

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startTestServer } from "../../support/testServer.js";
+import { listNotifications } from "../notifications/fixtures.js";
 import { buildBooking, createBooking, createResource } from "./fixtures.js";
 
 const server = await startTestServer();
@@ -41,7 +42,7 @@ test("removing with cancelBookings notifies the owners of upcoming bookings", as
   const resource = await createResource(admin);
   const booking = await createBooking(owner, resource);
   await admin.delete(`/resources/${resource.id}?cancelBookings=true`);
-  const [{ kind, target }] = (await owner.get("/notifications")).body.items;
+  const [{ kind, target }] = await listNotifications(owner);
   assert.deepEqual([kind, target.id], ["bookingCancelled", booking.id]);
 });
 

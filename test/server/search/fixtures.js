@@ -1,18 +1,9 @@
-import assert from "node:assert/strict";
+import { listAllItems } from "../../support/apiReads.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 /** The results of every page for `text`. `parameters` can hold `type` and `limit`. */
-export async function listResults(user, text, parameters) {
-  const results = [];
-  let cursor = "";
-  while (cursor !== null) {
-    const query = new URLSearchParams({ q: text, after: cursor, ...parameters });
-    const { status, body } = await user.get(`/search?${query}`);
-    assert.equal(status, 200);
-    results.push(...body.items);
-    cursor = body.next;
-  }
-  return results;
+export function listResults(user, text, parameters) {
+  return listAllItems(user, `/search?${new URLSearchParams({ q: text, ...parameters })}`);
 }
 
 export async function listResultIds(user, text, parameters) {

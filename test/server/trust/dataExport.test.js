@@ -4,6 +4,7 @@ import path from "node:path";
 import { after, test } from "node:test";
 import { EXPORT_STATEMENTS } from "../../../server/trust/exportStatements.js";
 import { MAX_EXPORTS_PER_HOUR } from "../../../server/trust/routes.js";
+import { getStatus } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { createCard } from "../cards/fixtures.js";
@@ -13,7 +14,7 @@ import {
   insertHistory,
   sendMessage,
 } from "../chats/fixtures.js";
-import { createDocument, createFolder, getStatus } from "../documents/fixtures.js";
+import { createDocument, createFolder } from "../documents/fixtures.js";
 import { createEntry, createForm } from "../forms/fixtures.js";
 import { createNewsFixture } from "../news/fixtures.js";
 import { createBooking, createEvent, createResource } from "../planner/fixtures.js";

@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { after, test } from "node:test";
 import { indexAllMessages } from "../../../server/search/messageIndex.js";
+import { getStatus } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { postStaffList } from "../admin/fixtures.js";
 import { createCard } from "../cards/fixtures.js";
@@ -13,7 +14,6 @@ import {
   listMessageTexts,
   sendMessage,
 } from "../chats/fixtures.js";
-import { getStatus } from "../documents/fixtures.js";
 import { uploadImage } from "../media/fixtures.js";
 import { createNewsFixture } from "../news/fixtures.js";
 import { listResultIds } from "../search/fixtures.js";

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MAX_REPORT_REASON_LENGTH } from "../../../common/trust.js";
+import { getStatus, listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { createCard } from "../cards/fixtures.js";
 import {
@@ -9,9 +10,8 @@ import {
   listMessageTexts,
   sendMessage,
 } from "../chats/fixtures.js";
-import { getStatus, listIds } from "../documents/fixtures.js";
 import { createNewsFixture } from "../news/fixtures.js";
-import { listNotificationKinds } from "../planner/fixtures.js";
+import { listNotificationKinds, listNotifications } from "../notifications/fixtures.js";
 import { createReport, findListedReport, findTablesContaining } from "./fixtures.js";
 
 const server = await startTestServer();
@@ -144,7 +144,7 @@ for (const [state, expectedAction] of [
 
 test("admins are notified of a report", async () => {
   const { report } = await createReportedMessage();
-  const [notification] = (await admin.get("/notifications")).body.items;
+  const [notification] = await listNotifications(admin);
   assert.deepEqual(notification.target, { type: "report", id: report.id });
 });
 

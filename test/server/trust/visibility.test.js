@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import fc from "fast-check";
+import { listAllItems } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { assertSuccess, ITEM_FACTORIES } from "./visibilityContent.js";
 import {
@@ -61,24 +62,17 @@ async function applyChanges(company, scenario, contents) {
 }
 
 /** The items of every page of the list at `path`. */
-async function listAllItems(user, path) {
+function addMaxLimit(path) {
   const url = new URL(path, server.url);
   url.searchParams.set("limit", 100);
-  const items = [];
-  while (true) {
-    const { status, body } = await user.get(url.pathname + url.search);
-    assert.equal(status, 200, `GET ${path}`);
-    items.push(...body.items);
-    if (body.next === null) return items;
-    url.searchParams.set("after", body.next);
-  }
+  return url.pathname + url.search;
 }
 
 /** Adds `listItems(path)` to `user`, which fetches each list once. */
 function addListCache(user) {
   const itemsByPath = new Map();
   function listItems(path) {
-    if (!itemsByPath.has(path)) itemsByPath.set(path, listAllItems(user, path));
+    if (!itemsByPath.has(path)) itemsByPath.set(path, listAllItems(user, addMaxLimit(path)));
     return itemsByPath.get(path);
   }
   return { ...user, listItems };

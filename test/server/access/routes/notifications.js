@@ -1,4 +1,4 @@
-import { createNotification } from "../../notifications/fixtures.js";
+import { createNotification, listNotifications } from "../../notifications/fixtures.js";
 
 export default [
   { route: "GET /notifications", expected: [401, 200, 200, 200, 200] },
@@ -20,7 +20,7 @@ export default [
     expected: [401, 404, 204, 404, 404],
     async prepare({ server, employee }) {
       await createNotification(server, employee);
-      const [notification] = (await employee.get("/notifications")).body.items;
+      const [notification] = await listNotifications(employee);
       return { path: `/notifications/${notification.id}/read` };
     },
   },
