@@ -4,9 +4,11 @@ import { printAsync } from "expo-print";
 import {
   createGroup,
   createUser,
+  expectText,
   fillField,
   pressAlertButton,
   pressButton,
+  pressControl,
   renderApp,
 } from "./support/app";
 import { stubDocumentPicker } from "./support/deviceFiles";
@@ -19,7 +21,6 @@ async function openConsole(path) {
   return admin;
 }
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const expectPrinted = (text) =>
   waitFor(() =>
     expect(printAsync).toHaveBeenLastCalledWith({ html: expect.stringContaining(text) }),
@@ -72,7 +73,7 @@ test("the company's time zone is chosen by searching for a city", async () => {
   await openConsole("admin/company");
   await pressButton(/^Time zone/);
   await fillField("Search by city", "new y");
-  fireEvent.press(await screen.findByRole("radio", { name: "America/New York" }));
+  await pressControl("radio", "America/New York");
   expect(await screen.findByLabelText("Time zone: America/New York")).toBeOnTheScreen();
 });
 

@@ -3,6 +3,7 @@ import { shareAsync } from "expo-sharing";
 import {
   createGroup,
   createUser,
+  expectText,
   fillField,
   pressAlertButton,
   pressButton,
@@ -28,10 +29,6 @@ async function pickFile(buttonName, name) {
   stubDocumentPicker([{ name, content: "Wear goggles" }]);
   await pressButton(buttonName);
   await pressButton("Choose a file");
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 test("an employee opens a folder and reads a text file", async () => {

@@ -23,7 +23,7 @@ import { queryClient } from "../../src/libs/queryClient";
 import { signOut } from "../../src/libs/session";
 import { uploadProgressed } from "../../src/redux/slice/outboxSlice";
 import { store } from "../../src/redux/store";
-import { createUser, pressButton, queryRows, renderApp } from "./support/app";
+import { createUser, expectText, pressButton, queryRows, renderApp } from "./support/app";
 import {
   createDeviceFile,
   PDF_CONTENT,
@@ -114,14 +114,14 @@ describe("picking", () => {
     ]);
     const files = await pickFiles("Choose a file");
     expect(files.map((file) => file.name)).toEqual(["plan.pdf"]);
-    expect(await screen.findByText("setup.exe")).toBeOnTheScreen();
+    await expectText("setup.exe");
     expect(screen.getByText("File type not supported")).toBeOnTheScreen();
   });
 
   test("a document over 100 MB is refused before upload", async () => {
     stubOversizedFile("plan.pdf", PDF_CONTENT);
     await openSource("Choose a file");
-    expect(await screen.findByText("This file is larger than 100 MB")).toBeOnTheScreen();
+    await expectText("This file is larger than 100 MB");
   });
 
   test("the size limit applies to a video after compression", async () => {
@@ -205,13 +205,13 @@ describe("viewing", () => {
 
   test("a PDF that cannot be rendered offers its download", async () => {
     fireEvent(await openPdfView(), "error", new Error("Password required"));
-    expect(await screen.findByText("This file has no preview")).toBeOnTheScreen();
+    await expectText("This file has no preview");
   });
 
   test("a text file shows its content", async () => {
     await renderAttachment("notes.txt", "Frühschicht ab 6 Uhr");
     await pressButton("Open notes.txt");
-    expect(await screen.findByText("Frühschicht ab 6 Uhr")).toBeOnTheScreen();
+    await expectText("Frühschicht ab 6 Uhr");
   });
 
   test("the image viewer reads a local file", async () => {
@@ -232,7 +232,7 @@ describe("viewing", () => {
   test("a refused download shows the server's reason", async () => {
     await revokeAccess(await renderAttachment("letter.rtf", RTF_CONTENT));
     await pressButton("Download letter.rtf");
-    expect(await screen.findByText("This item is not available")).toBeOnTheScreen();
+    await expectText("This item is not available");
   });
 });
 

@@ -1,5 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { createUser, fillField, pressAlertButton, pressButton, renderApp } from "./support/app";
+import {
+  createUser,
+  expectText,
+  fillField,
+  pressAlertButton,
+  pressButton,
+  renderApp,
+} from "./support/app";
 
 async function receiveCard(recipient, visibility) {
   const sender = await createUser({ displayName: "Jörg Maier" });
@@ -35,7 +42,7 @@ test("a notification opens its card", async () => {
   await receiveCard(user, "private");
   await renderApp({ user, path: "notifications" });
   await pressButton(/Jörg Maier sent you a card/);
-  expect(await screen.findByText("Well done")).toBeOnTheScreen();
+  await expectText("Well done");
 });
 
 test("the recipient takes a card off the wall", async () => {
@@ -45,5 +52,5 @@ test("the recipient takes a card off the wall", async () => {
   await pressButton("Actions");
   await pressButton("Take off the wall");
   pressAlertButton("Take off the wall");
-  expect(await screen.findByText("Private")).toBeOnTheScreen();
+  await expectText("Private");
 });

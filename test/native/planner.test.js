@@ -3,9 +3,11 @@ import { openURL } from "expo-linking";
 import {
   createGroup,
   createUser,
+  expectText,
   fillField,
   pressAlertButton,
   pressButton,
+  pressControl,
   renderApp,
 } from "./support/app";
 import { pickDate } from "./support/datePicker";
@@ -42,10 +44,6 @@ async function createOwnEvent() {
   return { user, event };
 }
 
-async function pressRadio(name) {
-  fireEvent.press(await screen.findByRole("radio", { name }));
-}
-
 test("a new booking at a picked time shows in the day's list", async () => {
   const { user, resource } = await createBookedResource();
   await renderApp({ user, path: `planner?day=${DAY}&filter=mine` });
@@ -53,25 +51,25 @@ test("a new booking at a picked time shows in the day's list", async () => {
   await fillField("Title", "Team talk");
   await pressButton("Resource");
   await fillField("Search resources", resource.name);
-  await pressRadio(resource.name);
+  await pressControl("radio", resource.name);
   await pickDate(/^Start: time/, toLocalDate("06:15"));
   await pressButton("Book");
-  expect(await screen.findByText(/6:15.*–.*7:15/)).toBeOnTheScreen();
+  await expectText(/6:15.*–.*7:15/);
 });
 
 test("the booking form shows the resource's capacity and busy times", async () => {
   const { user, resource } = await createBookedResource();
   await renderApp({ user, path: `planner?day=${DAY}&filter=${resource.id}` });
   await pressButton("New booking");
-  expect(await screen.findByText("Capacity: 8")).toBeOnTheScreen();
-  expect(await screen.findByText(/^10:00.*11:00/)).toBeOnTheScreen();
+  await expectText("Capacity: 8");
+  await expectText(/^10:00.*11:00/);
 });
 
 test("a booking opens from the week's grid", async () => {
   const { user } = await createBookedResource();
   await renderApp({ user, path: `planner?day=${DAY}&filter=mine&view=week` });
   fireEvent.press(await screen.findByLabelText(/^Shift handover/));
-  expect(await screen.findByText("Made this booking")).toBeOnTheScreen();
+  await expectText("Made this booking");
 });
 
 test("a link added to a booking's description opens in the browser", async () => {
@@ -97,14 +95,14 @@ test("a new event needs an audience", async () => {
   await renderApp({ user: await createUser({ role: "editor" }), path: "events/new" });
   await fillField("Title", "Summer party");
   await pressButton("Save");
-  expect(await screen.findByText("This field is required")).toBeOnTheScreen();
+  await expectText("This field is required");
 });
 
 test("an event can be changed to last all day", async () => {
   const { user, event } = await createOwnEvent();
   await renderApp({ user, path: `events/${event.id}` });
   await pressButton("Edit event");
-  fireEvent.press(await screen.findByRole("switch", { name: "All day" }));
+  await pressControl("switch", "All day");
   await pressButton("Save");
   await screen.findByText("Organiser");
   const { data } = await user.api.get(`/events/${event.id}`);
@@ -114,9 +112,9 @@ test("an event can be changed to last all day", async () => {
 test("answering maybe is counted, and lists nobody as going", async () => {
   const { user, event } = await createOwnEvent();
   await renderApp({ user, path: `events/${event.id}` });
-  await pressRadio("Maybe");
+  await pressControl("radio", "Maybe");
   await pressButton(/Maybe: 1/);
-  expect(await screen.findByText("Nobody has given this answer")).toBeOnTheScreen();
+  await expectText("Nobody has given this answer");
 });
 
 test("a deleted event leaves the day's list", async () => {
@@ -125,5 +123,5 @@ test("a deleted event leaves the day's list", async () => {
   await pressButton(/Safety briefing/);
   await pressButton("Delete event");
   pressAlertButton("Delete");
-  expect(await screen.findByText("Nothing planned")).toBeOnTheScreen();
+  await expectText("Nothing planned");
 });

@@ -1,13 +1,15 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Alert } from "react-native";
 import { buildFormInput } from "../server/forms/fixtures";
 import { buildSurveyInput } from "../server/surveys/fixtures";
 import {
   createGroup,
   createUser,
+  expectText,
   fillField,
   pressAlertButton,
   pressButton,
+  pressControl,
   renderApp,
 } from "./support/app";
 import { pickDate } from "./support/datePicker";
@@ -24,10 +26,6 @@ async function createScenario() {
     buildFormInput({ audienceGroupIds: [group.id] }),
   );
   return { editor, employee, survey, form };
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function confirmAlert(title, label) {
@@ -73,7 +71,7 @@ describe("surveys", () => {
     const { editor, employee, survey } = await createScenario();
     await employee.api.post(`/surveys/${survey.id}/responses`, { answers: { shift: "Late" } });
     await renderApp({ user: editor, path: `surveys/${survey.id}/results` });
-    expect(await screen.findByText("1 of 2 answered")).toBeOnTheScreen();
+    await expectText("1 of 2 answered");
     expect(screen.getByLabelText("Late")).toHaveAccessibilityValue({ now: 100 });
   });
 
@@ -82,7 +80,7 @@ describe("surveys", () => {
     const answers = { shift: "Late", comment: "More soup" };
     await employee.api.post(`/surveys/${survey.id}/responses`, { answers });
     await renderApp({ user: editor, path: `surveys/${survey.id}/results/comment` });
-    expect(await screen.findByText("More soup")).toBeOnTheScreen();
+    await expectText("More soup");
     expect(screen.getByText("Olena Koval")).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildCardInput } from "../server/cards/fixtures";
-import { createUser, pressButton, renderApp } from "./support/app";
+import { createUser, expectText, pressButton, renderApp } from "./support/app";
 
 test("Translate shows the translation, and Show original restores the text", async () => {
   const message = "Vielen Dank für deine Hilfe in der Nachtschicht";
@@ -11,5 +11,5 @@ test("Translate shows the translation, and Show original restores the text", asy
   await pressButton("Translate");
   expect(await screen.findByText(`[en] ${message}`)).toBeOnTheScreen();
   await pressButton("Show original");
-  expect(await screen.findByText(message)).toBeOnTheScreen();
+  await expectText(message);
 });

@@ -42,6 +42,15 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Fails unless `text` appears. */
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
