@@ -7,7 +7,7 @@ import {
   createSubfolder,
   insertDocumentCopies,
 } from "../server/documents/fixtures.js";
-import { createJpeg, createPdf, createProgram } from "../server/media/fixtures.js";
+import { createJpeg, createPdf, createExecutable } from "../server/media/fixtures.js";
 import { listIds } from "../support/apiReads.js";
 import {
   clickButton,
@@ -47,7 +47,7 @@ test("of three dropped files, the one of a refused type is named and the others 
   await expectText(page, "This folder is empty");
   await dropFiles(findText(page, "This folder is empty"), [
     { name: "plan.pdf", content: createPdf() },
-    { name: "setup.exe", content: createProgram() },
+    { name: "setup.exe", content: createExecutable() },
     { name: "gate.jpg", content: await createJpeg() },
   ]);
   assert.match(await page.getByRole("alert").innerText(), /setup\.exe\s+File type not supported/);

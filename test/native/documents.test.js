@@ -17,11 +17,11 @@ async function createLibrary() {
   const groupIds = [(await createGroup()).id];
   const editor = await createUser({ role: "editor", groupIds });
   const employee = await createUser({ groupIds });
-  const create = async (path, body) => (await editor.api.post(path, body)).data;
-  const folder = await create("/folders", { name: "Safety", audienceGroupIds: groupIds });
-  const subfolder = await create("/folders", { name: "Drills", parentId: folder.id });
+  const createEntity = async (path, body) => (await editor.api.post(path, body)).data;
+  const folder = await createEntity("/folders", { name: "Safety", audienceGroupIds: groupIds });
+  const subfolder = await createEntity("/folders", { name: "Drills", parentId: folder.id });
   const file = await uploadFile(editor, "Rules.txt", "Wear gloves");
-  const document = await create("/documents", { folderId: folder.id, mediaId: file.id });
+  const document = await createEntity("/documents", { folderId: folder.id, mediaId: file.id });
   return { editor, employee, folder, subfolder, document };
 }
 

@@ -18,7 +18,7 @@ async function startPersisting(store = createStore(createMemoryBackend(), "")) {
   return { queryClient, store, saveQuery };
 }
 
-async function overfillCache({ queryClient, saveQuery }) {
+async function exceedCacheLimit({ queryClient, saveQuery }) {
   for (let index = 0; index < 10; index += 1)
     queryClient.setQueryData([index], "x".repeat(400_000));
   await saveQuery(["last"], "x");
@@ -33,14 +33,14 @@ test("a saved query is restored", async () => {
 
 test("the stored cache stays within its size limit", async () => {
   const cache = await startPersisting();
-  await overfillCache(cache);
+  await exceedCacheLimit(cache);
   assert.ok(JSON.stringify(await cache.store.getValues()).length <= MAX_CACHE_LENGTH);
 });
 
 test("the pinned query is never evicted", async () => {
   const cache = await startPersisting();
   await cache.saveQuery(["me"], { id: 1 });
-  await overfillCache(cache);
+  await exceedCacheLimit(cache);
   assert.deepEqual((await cache.store.get(hashKey(["me"]))).data, { id: 1 });
 });
 

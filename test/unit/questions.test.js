@@ -103,12 +103,12 @@ describe("answers", () => {
   });
 
   test("any JSON value is either accepted or refused under the question's path", () => {
-    const namesQuestion = (kind, answer) =>
+    const hasOnlyQuestionErrors = (kind, answer) =>
       Object.keys(getErrorCodes(validateAnswer(kind, answer))).every((path) =>
         path.startsWith("answers.q"),
       );
     fc.assert(
-      fc.property(fc.constantFrom(...FORM_QUESTION_KINDS), fc.jsonValue(), namesQuestion),
+      fc.property(fc.constantFrom(...FORM_QUESTION_KINDS), fc.jsonValue(), hasOnlyQuestionErrors),
       PROPERTY_OPTIONS,
     );
   });

@@ -11,7 +11,7 @@ const server = await startTestServer();
 after(() => server.stop());
 
 /** Nests subfolders under the top-level `folder` and returns the one at `depth`. */
-async function createChain(editor, folder, depth) {
+async function createNestedFolders(editor, folder, depth) {
   let deepestFolder = folder;
   for (let level = 1; level < depth; level += 1) {
     deepestFolder = await createSubfolder(editor, deepestFolder);
@@ -100,7 +100,7 @@ test("an unknown group is refused", async () => {
 
 test("a folder cannot be moved into its own subfolder", async () => {
   const { editor, folder } = await createLibrary(server);
-  const descendant = await createChain(editor, folder, 3);
+  const descendant = await createNestedFolders(editor, folder, 3);
   const { body } = await editor.patch(`/folders/${folder.id}`, { parentId: descendant.id });
   assert.equal(body.code, "folder_cycle");
 });
@@ -133,14 +133,14 @@ test("a confirmed move takes the descendants to the new audience", async () => {
 
 test("a folder cannot be created below the depth limit", async () => {
   const { editor, folder } = await createLibrary(server);
-  const deepestFolder = await createChain(editor, folder, MAX_FOLDER_DEPTH);
+  const deepestFolder = await createNestedFolders(editor, folder, MAX_FOLDER_DEPTH);
   const { body } = await editor.post("/folders", { name: "Deep", parentId: deepestFolder.id });
   assert.equal(body.code, "folder_too_deep");
 });
 
 test("a move cannot push subfolders below the depth limit", async () => {
   const { group, editor, folder } = await createLibrary(server);
-  const target = await createChain(editor, folder, MAX_FOLDER_DEPTH - 1);
+  const target = await createNestedFolders(editor, folder, MAX_FOLDER_DEPTH - 1);
   const movedFolder = await createFolder(editor, [group]);
   await createSubfolder(editor, movedFolder);
   const { body } = await editor.patch(`/folders/${movedFolder.id}`, { parentId: target.id });

@@ -14,7 +14,7 @@ export const createJpeg = (options) => createImage(options).jpeg().toBuffer();
 export const createPng = (options) => createImage(options).png().toBuffer();
 
 /** The header of a Windows executable, which the server refuses under any name. */
-export const createProgram = () => Buffer.concat([Buffer.from("MZ"), Buffer.alloc(510)]);
+export const createExecutable = () => Buffer.concat([Buffer.from("MZ"), Buffer.alloc(510)]);
 
 export const uploadPdf = (user, name = "plan.pdf") => user.uploadFile(name, createPdf());
 

@@ -13,7 +13,7 @@ import { createMediaStorage } from "../../../server/media/storage.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { createConversation, getMessagePath, sendMessage } from "../chats/fixtures.js";
-import { createPdf, createProgram, uploadImage, uploadPdf, uploadVideo } from "./fixtures.js";
+import { createPdf, createExecutable, uploadImage, uploadPdf, uploadVideo } from "./fixtures.js";
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -58,7 +58,7 @@ test("a file of 100 MB and one byte gets 413 and leaves nothing", async () => {
 
 test("a refused type leaves nothing", async () => {
   const expectedEntries = listMediaDirectory();
-  await user.post("/media", createFileForm("plan.pdf", createProgram()));
+  await user.post("/media", createFileForm("plan.pdf", createExecutable()));
   assert.deepEqual(listMediaDirectory(), expectedEntries);
 });
 

@@ -11,7 +11,7 @@ import {
   createJpeg,
   createPdf,
   createPng,
-  createProgram,
+  createExecutable,
   createVideo,
   uploadVideo,
 } from "./fixtures.js";
@@ -57,8 +57,8 @@ for (const [name, content, expectedType] of [
 }
 
 for (const [description, name, content] of [
-  ["a program", "plan.pdf", createProgram()],
-  ["a program", "notes.txt", createProgram()],
+  ["a program", "plan.pdf", createExecutable()],
+  ["a program", "notes.txt", createExecutable()],
   ["an installer", "letter.doc", createCompoundFile("SummaryInformation")],
   ["an archive", "letter.docx", createZip({ "notes.txt": "Notes" })],
   ["a shell script", "notes.txt", "#!/bin/sh\necho hello"],
@@ -84,22 +84,25 @@ test("a damaged file is accepted or refused, and never causes a server error", a
     createOpenXmlFile(XLSX_TYPE),
     createCompoundFile("Workbook"),
   ];
-  const damage = fc.record({
+  const corruptionArbitrary = fc.record({
     original: fc.constantFrom(...originals),
     offset: fc.nat(180),
     bytes: fc.uint8Array({ minLength: 1, maxLength: 8 }),
     length: fc.integer({ min: 1, max: 1200 }),
   });
-  const property = fc.asyncProperty(damage, async ({ original, offset, bytes, length }) => {
-    const content = Buffer.from(original);
-    content.set(bytes, offset);
-    const { status } = await postFile("file", content.subarray(0, length));
-    assert.ok([201, 413, 415].includes(status), `Status ${status}`);
-  });
+  const property = fc.asyncProperty(
+    corruptionArbitrary,
+    async ({ original, offset, bytes, length }) => {
+      const content = Buffer.from(original);
+      content.set(bytes, offset);
+      const { status } = await postFile("file", content.subarray(0, length));
+      assert.ok([201, 413, 415].includes(status), `Status ${status}`);
+    },
+  );
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
-async function uploadSidewaysPhoto() {
+async function uploadRotatedPhoto() {
   const image = createImage({ width: 40, height: 20 })
     .withMetadata({ orientation: 6 })
     .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "52/1 31/1 0/1" } });
@@ -107,13 +110,13 @@ async function uploadSidewaysPhoto() {
 }
 
 test("a 40 x 20 JPEG with orientation 6 is stored as 20 x 40", async () => {
-  const file = await uploadSidewaysPhoto();
+  const file = await uploadRotatedPhoto();
   const { width, height } = await readImageMetadata(file);
   assert.deepEqual([file.width, file.height, width, height], [20, 40, 20, 40]);
 });
 
 test("a photo loses its location", async () => {
-  assert.equal((await readImageMetadata(await uploadSidewaysPhoto())).exif, undefined);
+  assert.equal((await readImageMetadata(await uploadRotatedPhoto())).exif, undefined);
 });
 
 test("a picture without metadata keeps its bytes", async () => {
