@@ -44,7 +44,7 @@ test("the export reads every table that refers to users", async () => {
   assert.deepEqual(missingTables, []);
 });
 
-test("the export holds what the user wrote in each area", async () => {
+test("the export holds what the user wrote in each area", async (context) => {
   const { editor, reader, group, createPost } = await createNewsFixture(server);
   const post = await createPost({ title: "Own post" });
   await editor.create(`/news/${post.id}/comments`, { text: "Own comment" });
@@ -57,17 +57,24 @@ test("the export holds what the user wrote in each area", async () => {
   await createEntry(editor, await createForm(editor));
 
   const entries = await fetchExport(editor);
-  const readFirstRow = (name) => JSON.parse(entries[`${name}.json`])[0];
-  assert.equal(readFirstRow("account/profile").username, editor.username);
-  assert.equal(readFirstRow("news/posts").title, "Own post");
-  assert.equal(readFirstRow("news/comments").text, "Own comment");
-  assert.equal(readFirstRow("chats/messages").text, "Own message");
-  assert.equal(readFirstRow("cards").message, "Own card");
-  assert.equal(readFirstRow("planner/events").title, "Own event");
-  assert.equal(readFirstRow("planner/bookings").title, "Own booking");
-  assert.equal(readFirstRow("documents/versions").title, "own.txt");
-  assert.deepEqual(readFirstRow("surveys/answered").answers, { shift: "Early" });
-  assert.deepEqual(readFirstRow("forms/entries").answers, { summary: "Gate 3" });
+  const expectedFields = [
+    ["account/profile", "username", editor.username],
+    ["news/posts", "title", "Own post"],
+    ["news/comments", "text", "Own comment"],
+    ["chats/messages", "text", "Own message"],
+    ["cards", "message", "Own card"],
+    ["planner/events", "title", "Own event"],
+    ["planner/bookings", "title", "Own booking"],
+    ["documents/versions", "title", "own.txt"],
+    ["surveys/answered", "answers", { shift: "Early" }],
+    ["forms/entries", "answers", { summary: "Gate 3" }],
+  ];
+  for (const [fileName, field, expected] of expectedFields) {
+    await context.test(fileName, () => {
+      const [firstRow] = JSON.parse(entries[`${fileName}.json`]);
+      assert.deepEqual(firstRow[field], expected);
+    });
+  }
 });
 
 test("the export holds each uploaded file", async () => {
