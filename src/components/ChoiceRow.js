@@ -20,14 +20,7 @@ export function ChoiceMark({ isChecked, isRadio }) {
 }
 
 /** A labelled tick. `role` is "checkbox" or "radio"; `onChange` receives the opposite of `value`. */
-export default function ChoiceRow({
-  label,
-  hint,
-  value,
-  onChange,
-  role = "checkbox",
-  className,
-}) {
+export default function ChoiceRow({ label, hint, value, onChange, role = "checkbox", className }) {
   return (
     <Touchable
       role={role}
