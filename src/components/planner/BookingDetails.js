@@ -1,8 +1,7 @@
 import DoorOpen from "lucide-react-native/icons/door-open";
 import { useTranslation } from "react-i18next";
-import { cancelBooking } from "../../hooks/planner/writes";
-import { confirmAction } from "../../libs/confirmation";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { createBookingCancelWrite } from "../../hooks/planner/writes";
+import { submitAction } from "../../libs/outbox/submitAction";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Panel from "../Panel";
@@ -23,13 +22,13 @@ export default function BookingDetails({ booking, isStored, canManage }) {
   const isCancelled = booking.state === "cancelled";
 
   async function confirmCancellation() {
-    const isConfirmed = await confirmAction({
+    const question = {
       title: t("planner.cancelBookingTitle"),
       message: t("planner.cancelBookingMessage", { name }),
       confirmLabel: t("planner.confirmCancellation"),
       isDestructive: true,
-    });
-    if (isConfirmed) showWriteToast(await cancelBooking(booking), t("planner.bookingCancelled"));
+    };
+    await submitAction(createBookingCancelWrite(booking), t("planner.bookingCancelled"), question);
   }
 
   return (
@@ -57,7 +56,7 @@ export default function BookingDetails({ booking, isStored, canManage }) {
           <Button
             variant="danger"
             label={t("planner.cancelBooking")}
-            onPress={() => confirmCancellation().catch(showErrorToast)}
+            onPress={confirmCancellation}
           />
         )}
       </ButtonRow>

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
-import { deleteEvent } from "../../hooks/planner/writes";
+import { createEventDeleteWrite } from "../../hooks/planner/writes";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
-import { confirmAction } from "../../libs/confirmation";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { submitAction } from "../../libs/outbox/submitAction";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Panel from "../Panel";
@@ -29,15 +28,14 @@ export default function EventDetails({ event, isStored, canManage }) {
   });
 
   async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+    const question = {
       title: t("planner.deleteEventTitle"),
       message: t("planner.deleteEventMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    showWriteToast(await deleteEvent(event), t("common.deleted"));
-    navigation.goBack();
+    };
+    const write = createEventDeleteWrite(event);
+    if (await submitAction(write, t("common.deleted"), question)) navigation.goBack();
   }
 
   return (
@@ -63,11 +61,7 @@ export default function EventDetails({ event, isStored, canManage }) {
       <ButtonRow>
         {isStored && <CalendarFileButton item={event} />}
         {canManage && (
-          <Button
-            variant="danger"
-            label={t("planner.deleteEvent")}
-            onPress={() => confirmDeletion().catch(showErrorToast)}
-          />
+          <Button variant="danger" label={t("planner.deleteEvent")} onPress={confirmDeletion} />
         )}
       </ButtonRow>
     </ScrollBody>

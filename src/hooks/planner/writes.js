@@ -43,14 +43,14 @@ export function saveItem({ type, original, values, displayFields, refusedWrite }
   );
 }
 
-export function cancelBooking(booking) {
+export function createBookingCancelWrite(booking) {
   const request = { method: "PATCH", url: `/bookings/${booking.id}`, data: { state: "cancelled" } };
-  return submitWrite({ kind: "bookingCancel", request, ...getSharedWriteFields(booking) });
+  return { kind: "bookingCancel", request, ...getSharedWriteFields(booking) };
 }
 
-export function deleteEvent(event) {
+export function createEventDeleteWrite(event) {
   const request = { method: "DELETE", url: `/events/${event.id}` };
-  return submitWrite({ kind: "eventDelete", request, ...getSharedWriteFields(event) });
+  return { kind: "eventDelete", request, ...getSharedWriteFields(event) };
 }
 
 export function answerEvent(event, answer) {
