@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EVENT_ANSWERS } from "../../../common/planner";
 import { joinDetails } from "../../helpers/format";
-import { formatAnswer, formatAnswerCount } from "../../helpers/planner/text";
+import { formatEventAnswer, formatAnswerCount } from "../../helpers/planner/text";
 import { answerEvent, useAnswerWrite } from "../../hooks/planner/writes";
 import { showErrorToast } from "../../libs/toast";
 import AppText from "../AppText";
@@ -38,7 +38,7 @@ export default function AnswerPanel({ event }) {
             key={answer}
             role="radio"
             aria-checked={answer === ownAnswer}
-            label={formatAnswer(answer)}
+            label={formatEventAnswer(answer)}
             icon={answer === ownAnswer ? Check : undefined}
             isSelected={answer === ownAnswer}
             onPress={() => answerEvent(event, answer).catch(showErrorToast)}

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { getItemTone } from "../../helpers/planner/items";
 import {
-  formatAnswer,
+  formatEventAnswer,
   formatItemDetails,
   formatTimeRange,
   formatWriteState,
@@ -38,7 +38,7 @@ export default function ItemRow({ item, onPress }) {
         {item.answer && !item.write && (
           <StatusPill
             tone={item.answer === "going" ? "success" : "muted"}
-            label={formatAnswer(item.answer)}
+            label={formatEventAnswer(item.answer)}
           />
         )}
       </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatNumber } from "../../helpers/format";
-import { formatTimeRange, formatWriteState, getItemPlace } from "../../helpers/planner/text";
+import { formatTimeRange, formatWriteState, getItemLocation } from "../../helpers/planner/text";
 import Touchable from "../Touchable";
 import GridText from "./GridText";
 import ItemTile from "./ItemTile";
@@ -20,7 +20,7 @@ function BlockText({ item, tone, width, height }) {
   const details = [
     item.write && formatWriteState(item.write),
     formatTimeRange(item),
-    getItemPlace(item),
+    getItemLocation(item),
   ]
     .filter(Boolean)
     .slice(0, isNarrow ? 0 : lineCount - 1);

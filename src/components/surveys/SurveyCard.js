@@ -18,7 +18,7 @@ export default function SurveyCard({ survey, queuedResponse }) {
   const navigation = useNavigation();
   const openSurvey = () => navigation.navigate("Survey", { id: survey.id });
   const hasAnswerAction = survey.state === "open" && survey.isInAudience;
-  const facts = [
+  const details = [
     t("questions.count", { count: survey.questions.length }),
     survey.anonymous ? t("surveys.anonymous") : t("surveys.named"),
   ];
@@ -30,7 +30,7 @@ export default function SurveyCard({ survey, queuedResponse }) {
             icon={survey.anonymous ? ShieldCheck : ListChecks}
             tone={survey.state === "open" ? "brand" : "muted"}
           />
-          <LabelWithHint label={survey.title} hint={facts.join(" · ")} />
+          <LabelWithHint label={survey.title} hint={details.join(" · ")} />
         </View>
         <SurveyPills survey={survey} />
       </Touchable>

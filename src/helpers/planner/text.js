@@ -42,11 +42,12 @@ export function formatDuration(period) {
   return i18n.t("planner.durationHoursMinutes", values);
 }
 
-export const getItemPlace = (item) => (item.type === "event" ? item.location : item.resource.name);
+export const getItemLocation = (item) =>
+  item.type === "event" ? item.location : item.resource.name;
 
 /** The second line of an item: an event's location, or a booking's resource and owner. */
 export function formatItemDetails(item) {
-  return joinDetails(getItemPlace(item), item.user && formatPersonName(item.user));
+  return joinDetails(getItemLocation(item), item.user && formatPersonName(item.user));
 }
 
 export function formatWriteState(write) {
@@ -63,7 +64,7 @@ export function describeItem(item) {
   );
 }
 
-export function formatAnswer(answer) {
+export function formatEventAnswer(answer) {
   return {
     going: i18n.t("planner.going"),
     maybe: i18n.t("planner.maybe"),
@@ -72,5 +73,5 @@ export function formatAnswer(answer) {
 }
 
 export function formatAnswerCount(event, answer) {
-  return `${formatAnswer(answer)}: ${formatNumber(event.answerCounts[answer])}`;
+  return `${formatEventAnswer(answer)}: ${formatNumber(event.answerCounts[answer])}`;
 }
