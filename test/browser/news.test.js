@@ -109,3 +109,15 @@ test("confirming a must-read post moves the editor's open reach chart", async ()
   await expectText(editorPage, "Rita Reader");
   await expectNoText(editorPage, "0 of 1");
 });
+
+test("going back from a post keeps the feed's scroll position", async () => {
+  const { reader, createPost } = await createNewsFixture(server);
+  for (let number = 1; number <= 8; number += 1) await createPost({ title: `Post ${number}` });
+  const page = await openPage({ user: reader });
+  await findText(page, "Post 4").scrollIntoViewIfNeeded();
+  const expectedBox = await findText(page, "Post 4").boundingBox();
+  await findText(page, "Post 4").click();
+  await clickButton(page, "Back");
+  await page.getByRole("tab", { name: "News" }).waitFor();
+  assert.deepEqual(await findText(page, "Post 4").boundingBox(), expectedBox);
+});
