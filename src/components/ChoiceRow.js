@@ -27,7 +27,6 @@ export default function ChoiceRow({ label, hint, value, onChange, role = "checkb
       aria-checked={value}
       aria-label={label}
       accessibilityHint={hint}
-
       onPress={() => onChange(!value)}
       className={joinClasses("min-h-11 flex-row items-center gap-3 rounded-xl py-1.5", className)}
     >
