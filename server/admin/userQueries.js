@@ -1,4 +1,4 @@
-import { MAX_FAILURES } from "../auth/lockout.js";
+import { MAX_SIGN_IN_FAILURES } from "../auth/lockout.js";
 
 // An expired lock's row stays until the next attempt, but no longer counts.
 const FROM_USERS = `
@@ -24,7 +24,7 @@ const USER_COLUMNS = `
   ${EDITABLE_COLUMNS}, company_id, photo_id, '/media/' || photo_id AS photo_url,
   user_group_ids(id) AS group_ids, ${GROUP_NAMES} AS group_names,
   ARRAY(SELECT groups.id ${FROM_ASSIGNED_GROUPS}) AS assigned_group_ids,
-  least(coalesce(failure_count, 0), ${MAX_FAILURES}) AS failed_logins, locked_until,
+  least(coalesce(failure_count, 0), ${MAX_SIGN_IN_FAILURES}) AS failed_logins, locked_until,
   password_expires_at IS NOT NULL AS must_change_password, password_expires_at,
   email_confirmed_at IS NOT NULL AS is_email_confirmed, first_signed_in_at, created_at`;
 

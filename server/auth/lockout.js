@@ -1,7 +1,7 @@
 import { AUTH_ERRORS } from "../../common/auth.js";
 import { ApiError } from "../../common/errors.js";
 
-export const MAX_FAILURES = 5;
+export const MAX_SIGN_IN_FAILURES = 5;
 const LOCK_MINUTES = 15;
 
 const lastAttemptByUsername = new Map();
@@ -19,7 +19,7 @@ function recordAttempt(database, username) {
                              THEN now() + make_interval(mins => $3) END,
        last_failed_at = now()
      RETURNING failure_count, locked_until`,
-    [username, MAX_FAILURES, LOCK_MINUTES],
+    [username, MAX_SIGN_IN_FAILURES, LOCK_MINUTES],
   );
 }
 
@@ -31,7 +31,8 @@ export async function clearLoginFailures(database, username) {
 
 async function runAttempt(database, username, verify) {
   const { failureCount, lockedUntil } = await recordAttempt(database, username);
-  if (failureCount > MAX_FAILURES) throw new ApiError(AUTH_ERRORS.account_locked, { lockedUntil });
+  if (failureCount > MAX_SIGN_IN_FAILURES)
+    throw new ApiError(AUTH_ERRORS.account_locked, { lockedUntil });
   const result = await verify();
   if (result) await clearLoginFailures(database, username);
   return result;
@@ -44,8 +45,11 @@ async function runAttempt(database, username, verify) {
  */
 export async function verifyWithLockout(database, username, verify) {
   const key = username.toLowerCase();
-  const run = () => runAttempt(database, username, verify);
-  const attempt = (lastAttemptByUsername.get(key) ?? Promise.resolve()).then(run, run);
+  const startAttempt = () => runAttempt(database, username, verify);
+  const attempt = (lastAttemptByUsername.get(key) ?? Promise.resolve()).then(
+    startAttempt,
+    startAttempt,
+  );
   lastAttemptByUsername.set(key, attempt);
   try {
     return await attempt;

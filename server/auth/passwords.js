@@ -49,17 +49,15 @@ function isCommonPassword(password) {
 
 /** Throws a 400 for `newPassword` when it is the username, the current password or well known. */
 export function requireStrongPassword({ newPassword, currentPassword, username }) {
-  const reject = (code, message) => {
-    throw createFieldError("newPassword", { code, message });
-  };
+  const createError = (code, message) => createFieldError("newPassword", { code, message });
   const lowerCasePassword = newPassword.trim().toLowerCase();
   if (lowerCasePassword === username.toLowerCase()) {
-    reject("password_is_username", "The password must differ from the username");
+    throw createError("password_is_username", "The password must differ from the username");
   }
   if (newPassword === currentPassword) {
-    reject("password_unchanged", "The password must differ from the current one");
+    throw createError("password_unchanged", "The password must differ from the current one");
   }
   if (isCommonPassword(lowerCasePassword)) {
-    reject("password_common", "This password is too easy to guess");
+    throw createError("password_common", "This password is too easy to guess");
   }
 }

@@ -3,7 +3,7 @@ import { execFile } from "node:child_process";
 import { after, test } from "node:test";
 import { promisify } from "node:util";
 import { LANGUAGES } from "../../../common/languages.js";
-import { MAX_FAILURES } from "../../../server/auth/lockout.js";
+import { MAX_SIGN_IN_FAILURES } from "../../../server/auth/lockout.js";
 import {
   CODE_MAIL_JOB,
   MAX_CODE_ATTEMPTS,
@@ -48,7 +48,7 @@ const resetPassword = ({ username }, code, newPassword = NEW_PASSWORD) =>
 const createWrongCode = (code) => `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
 const repeatRequest = (count, sendRequest) =>
   Promise.all(Array.from({ length: count }, sendRequest));
-const lockAccount = (user) => repeatRequest(MAX_FAILURES, () => signIn(user, "wrong"));
+const lockAccount = (user) => repeatRequest(MAX_SIGN_IN_FAILURES, () => signIn(user, "wrong"));
 
 async function listMailsAfterJobs(email) {
   await waitUntil(async () => {
