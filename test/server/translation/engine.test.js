@@ -7,9 +7,10 @@ import {
   GENERATED_OUTPUT,
   writeGeneratedModel,
 } from "../../support/generatedModel.js";
+import { createTemporaryDirectory } from "../../support/temporaryDirectory.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
-import { createTemporaryDirectory, requestTranslation, UNAVAILABLE_BODY } from "./fixtures.js";
+import { requestTranslation, UNAVAILABLE_BODY } from "./fixtures.js";
 
 // These tests run the production engine on generated weights. They say nothing about quality.
 

@@ -1,7 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 
 export const UNAVAILABLE_BODY = {
   code: "translation_unavailable",
@@ -20,11 +17,4 @@ export function requestTranslation(user, text, overrides) {
     targetLanguage: "en",
     ...overrides,
   });
-}
-
-/** Creates a directory, and passes its removal to `registerCleanup`. */
-export async function createTemporaryDirectory(registerCleanup) {
-  const directory = await mkdtemp(path.join(tmpdir(), "everyhand-models-"));
-  registerCleanup(() => rm(directory, { recursive: true, force: true }));
-  return directory;
 }

@@ -12,7 +12,7 @@ import { gzipSync } from "node:zlib";
 import { downloadSampleModels } from "../../../dev/models.js";
 import { downloadModels } from "../../../server/translation/modelDownload.js";
 import { GENERATED_MODEL_FILES } from "../../support/generatedModel.js";
-import { createTemporaryDirectory } from "./fixtures.js";
+import { createTemporaryDirectory } from "../../support/temporaryDirectory.js";
 
 const COMMAND_PATH = fileURLToPath(
   new URL("../../../server/cli/downloadModels.js", import.meta.url),
