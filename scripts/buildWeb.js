@@ -48,8 +48,7 @@ function writeServiceWorker() {
 
 async function writeBrotliFile(fileName) {
   const filePath = path.join(OUTPUT_DIRECTORY, fileName);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 4 };
-  await writeFile(`${filePath}.br`, await compressBrotli(await readFile(filePath), { params }));
+  await writeFile(`${filePath}.br`, await compressBrotli(await readFile(filePath)));
 }
 
 await runExpo(["export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY]);
