@@ -1,5 +1,6 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from "@react-navigation/native";
 import { getLinkingURL } from "expo-linking";
+import { Linking } from "react-native";
 import { SERVER_URL } from "../constants/serverUrl";
 import { getTabName, ROUTES, TAB_ROUTES } from "./stack/routes";
 
@@ -46,14 +47,6 @@ export const SIGNED_IN_LINKING = {
   getPathFromState: formatPath,
 };
 
-export function createSignedOutLinking(routes) {
-  const screens = Object.fromEntries(routes.map(({ name, path }) => [name, path]));
-  return {
-    prefixes: PREFIXES,
-    config: { path: BASE_PATH, initialRouteName: routes[0].name, screens },
-  };
-}
-
 // Read before the sign-in screen replaces the address, so that a deep link survives signing in.
 let launchUrl = getLinkingURL();
 
@@ -66,4 +59,22 @@ export function getLaunchState() {
 /** Makes the next user who signs in start at the first tab. */
 export function clearLaunchUrl() {
   launchUrl = null;
+}
+
+/** Keeps a link that a phone opens during sign-in, so that it shows afterwards. */
+function subscribeWhileSignedOut(listener) {
+  const subscription = Linking.addEventListener("url", ({ url }) => {
+    launchUrl = url;
+    listener(url);
+  });
+  return () => subscription.remove();
+}
+
+export function createSignedOutLinking(routes) {
+  const screens = Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+  return {
+    prefixes: PREFIXES,
+    subscribe: subscribeWhileSignedOut,
+    config: { path: BASE_PATH, initialRouteName: routes[0].name, screens },
+  };
 }

@@ -50,6 +50,15 @@ test("unreadable stored credentials still allow signing in", async () => {
   expect(await screen.findByRole("tab", { name: /^More/ })).toBeOnTheScreen();
 });
 
+test("a link opened during sign-in shows afterwards", async () => {
+  const user = await createUser();
+  await renderApp({ path: "outbox" });
+  await fillField("Username", user.username);
+  await fillField("Password", TEST_PASSWORD);
+  await pressButton("Sign in");
+  expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
+});
+
 test("signing out deletes the token", async () => {
   await renderApp({ user: await createUser(), path: "more" });
   await pressButton(/^Sign out/);
