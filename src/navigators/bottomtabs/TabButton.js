@@ -19,12 +19,9 @@ export default function TabButton({ tab, isSelected, onPress, className }) {
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t("common.labelWithNew", { label, number: badgeCount }) : label}
       onPress={onPress}
-      className={`items-center gap-0.5 rounded-2xl pt-2 ${className}`}
+      className={`flex-col-reverse items-center justify-end gap-0.5 rounded-2xl pt-2 ${className}`}
     >
-      <View className="h-8 w-14 items-center justify-center">
-        <Icon icon={icon} tone={tone} />
-        <CountBadge count={badgeCount} className="absolute -top-1 start-8" />
-      </View>
+      {/* Before the badge, so that the visible text has the order of the accessible name. */}
       <AppText
         variant={isSelected ? "tag" : "caption"}
         tone={tone}
@@ -34,6 +31,10 @@ export default function TabButton({ tab, isSelected, onPress, className }) {
       >
         {label}
       </AppText>
+      <View className="h-8 w-14 items-center justify-center">
+        <Icon icon={icon} tone={tone} />
+        <CountBadge count={badgeCount} className="absolute -top-1 start-8" />
+      </View>
     </Touchable>
   );
 }
