@@ -23,7 +23,7 @@ const statementsByText = new Map();
 
 function getStatement(text) {
   if (!statementsByText.has(text)) {
-    statementsByText.set(text, { name: `statement_${statementsByText.size}`, keys: null });
+    statementsByText.set(text, { name: `statement_${statementsByText.size}` });
   }
   return statementsByText.get(text);
 }
@@ -41,8 +41,10 @@ function createQueryMethods(client) {
     const statement = getStatement(text);
     const result = await client.query({ name: statement.name, text, values, rowMode: "array" });
     statement.keys ??= result.fields.map((field) => toCamelCase(field.name));
+    // An object that grows key by key becomes a hash table, which is slower to fill and serialize.
+    statement.emptyRow ??= Object.fromEntries(statement.keys.map((key) => [key, null]));
     return result.rows.map((columns) => {
-      const row = {};
+      const row = { ...statement.emptyRow };
       statement.keys.forEach((key, index) => (row[key] = columns[index]));
       return row;
     });

@@ -6,7 +6,7 @@ export const hasViewerRow = (table) =>
 
 export const CAN_EDIT = "post.channel_id IN (SELECT id FROM editable_channels($1))";
 
-export const SUMMARY_COLUMNS = `
+export const BASE_COLUMNS = `
   post.id, post.channel_id, post.author_id, post.title, post.teaser, post.language,
   post_state(post.state, post.publish_at) AS state, post.publish_at, post.updated_at, post.version,
   post.attachment_ids, post.mentioned_user_ids, post.like_count, post.comment_count,
@@ -15,8 +15,11 @@ export const SUMMARY_COLUMNS = `
   (SELECT name FROM channels WHERE id = post.channel_id) AS channel_name,
   (SELECT person_json(users) FROM users WHERE id = post.author_id) AS author,
   (SELECT json_build_object('kind', split_part(mime_type, '/', 1), 'mediaId', id)
-   FROM media_files WHERE id = post.preview_media_id) AS preview,
-  ${hasViewerRow("post_likes")} AS is_liked,
+   FROM media_files WHERE post.preview_media_id IS NOT NULL AND id = post.preview_media_id)
+    AS preview,
+  ${hasViewerRow("post_likes")} AS is_liked`;
+
+export const SUMMARY_COLUMNS = `${BASE_COLUMNS},
   post.must_read AND is_post_published(post.state, post.publish_at)
     AND post.channel_id IN (SELECT id FROM audience_channels($1))
     AND NOT ${hasViewerRow("post_acknowledgements")} AS needs_acknowledgement`;

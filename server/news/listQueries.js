@@ -1,5 +1,5 @@
 import { POST_STATES } from "../../common/news.js";
-import { SUMMARY_COLUMNS } from "./columns.js";
+import { BASE_COLUMNS, SUMMARY_COLUMNS } from "./columns.js";
 
 const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 const FEED_PRIORITIES = { mustRead: 2, pinned: 1, regular: 0 };
@@ -24,7 +24,7 @@ export function listFeed(database, userId, { channelId, page }) {
          WHERE channel_id = channel.id AND is_post_published(state, publish_at) AND must_read
            AND channel.id IN (SELECT id FROM audience_channels($1))
            AND id NOT IN (SELECT post_id FROM post_acknowledgements WHERE user_id = $1)
-         UNION
+         UNION ALL
          SELECT ${FEED_PRIORITIES.pinned}, publish_at, id FROM posts
          WHERE channel_id = channel.id AND is_post_published(state, publish_at)
            AND pinned_until > now()) post
@@ -40,7 +40,9 @@ export function listFeed(database, userId, { channelId, page }) {
            AND id NOT IN (SELECT id FROM featured)
          ORDER BY publish_at DESC, id DESC LIMIT $8) post
        ORDER BY priority DESC, publish_at DESC, id DESC LIMIT $8)
-     SELECT ${SUMMARY_COLUMNS}, page.priority FROM page ${JOIN_PAGE_POSTS}
+     SELECT ${BASE_COLUMNS}, page.priority,
+            page.priority = ${FEED_PRIORITIES.mustRead} AS needs_acknowledgement
+     FROM page ${JOIN_PAGE_POSTS}
      ORDER BY page.priority DESC, page.publish_at DESC, page.id DESC`,
     [userId, channelId, ...page.after, ...regularCursor, page.fetchCount],
   );
