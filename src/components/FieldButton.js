@@ -1,20 +1,11 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useTranslation } from "react-i18next";
 import { joinClasses } from "../helpers/classNames";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** Looks like a text field, and opens a picker. `text` is the current choice. */
-export default function FieldButton({
-  label,
-  text,
-  placeholder,
-  icon = ChevronDown,
-  hasError,
-  ...props
-}) {
-  const { t } = useTranslation();
+export default function FieldButton({ label, text, icon = ChevronDown, hasError, ...props }) {
   return (
     <Touchable
       aria-label={text ? `${label}: ${text}` : label}
@@ -24,8 +15,8 @@ export default function FieldButton({
       )}
       {...props}
     >
-      <AppText tone={text ? "content" : "muted"} numberOfLines={1} className="flex-1">
-        {text || placeholder || t("common.choose")}
+      <AppText numberOfLines={1} className="flex-1">
+        {text}
       </AppText>
       <Icon icon={icon} tone="muted" size={18} />
     </Touchable>

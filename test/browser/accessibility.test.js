@@ -9,8 +9,6 @@ const SERIOUS_IMPACTS = ["serious", "critical"];
 const AXE_OPTIONS = {
   resultTypes: ["violations"],
   preload: false,
-  // Known failure: some `aria-label` values omit a visible placeholder, size or initials.
-  rules: { "label-content-name-mismatch": { enabled: false } },
 };
 // Each screen takes about a second of CPU, so `npm test` checks the first two of each area.
 const SCREENS_PER_AREA = process.env.AXE_ALL_SCREENS ? Infinity : 2;

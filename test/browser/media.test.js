@@ -106,7 +106,7 @@ test("the arrow keys page through the image viewer", async () => {
 test("a long PDF renders only the pages near the screen", async () => {
   const pageTexts = Array.from({ length: 200 }, (_, index) => `Chapter ${index + 1}`);
   const page = await openChat((user) => user.uploadFile("manual.pdf", createPdf(pageTexts)));
-  await clickButton(page, "Open manual.pdf");
+  await clickButton(page, /^Open manual\.pdf/);
   await page.getByLabel("Page 200 of 200").scrollIntoViewIfNeeded();
   await page.locator("canvas", { hasText: "Chapter 200" }).waitFor();
   assert.ok((await page.locator("canvas").count()) < 10);
@@ -114,7 +114,7 @@ test("a long PDF renders only the pages near the screen", async () => {
 
 test("a damaged PDF offers its download", async () => {
   const page = await openChat((user) => user.uploadFile("plan.pdf", "%PDF-1.4\n"));
-  await clickButton(page, "Open plan.pdf");
+  await clickButton(page, /^Open plan\.pdf/);
   await expectText(page, "This file has no preview");
 });
 
@@ -122,7 +122,7 @@ test("a download keeps its name", async () => {
   const page = await openChat(uploadRtf);
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    clickButton(page, `Download ${RTF_NAME}`),
+    clickButton(page, new RegExp(`^Download ${RTF_NAME}`)),
   ]);
   assert.equal(download.suggestedFilename(), RTF_NAME);
 });
@@ -131,7 +131,7 @@ test("offline, a download says that it needs a connection", async () => {
   const page = await openChat(uploadRtf);
   await expectText(page, RTF_NAME);
   await page.context().setOffline(true);
-  await clickButton(page, `Download ${RTF_NAME}`);
+  await clickButton(page, new RegExp(`^Download ${RTF_NAME}`));
   await expectText(page, /^This needs a connection/);
 });
 

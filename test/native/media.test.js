@@ -194,7 +194,7 @@ describe("viewing", () => {
 
   async function openPdfView() {
     await renderAttachment("plan.pdf", PDF_CONTENT);
-    await pressButton("Open plan.pdf");
+    await pressButton(/^Open plan\.pdf/);
     return waitFor(() => screen.UNSAFE_getByProps({ trustAllCerts: false }));
   }
 
@@ -210,7 +210,7 @@ describe("viewing", () => {
 
   test("a text file shows its content", async () => {
     await renderAttachment("notes.txt", "Frühschicht ab 6 Uhr");
-    await pressButton("Open notes.txt");
+    await pressButton(/^Open notes\.txt/);
     await expectText("Frühschicht ab 6 Uhr");
   });
 
@@ -224,14 +224,14 @@ describe("viewing", () => {
 
   test("a file without a preview goes to the share sheet under its name", async () => {
     await renderAttachment("Brief Łódź.rtf", RTF_CONTENT);
-    await pressButton("Download Brief Łódź.rtf");
+    await pressButton(/^Download Brief Łódź\.rtf/);
     await waitFor(() => expect(shareAsync).toHaveBeenCalled());
     expect(new File(shareAsync.mock.lastCall[0]).name).toBe("Brief Łódź.rtf");
   });
 
   test("a refused download shows the server's reason", async () => {
     await revokeAccess(await renderAttachment("letter.rtf", RTF_CONTENT));
-    await pressButton("Download letter.rtf");
+    await pressButton(/^Download letter\.rtf/);
     await expectText("This item is not available");
   });
 });

@@ -17,7 +17,7 @@ async function receiveCard(recipient, visibility) {
 test("the profile saves a new display name", async () => {
   const user = await createUser();
   await renderApp({ user, path: "more" });
-  await pressButton(/^Profile/);
+  await pressButton(/Name, photo and language/);
   await fillField("Display name", "Renée Neu");
   await pressButton("Save");
   await screen.findByText("Saved");

@@ -1,6 +1,7 @@
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { formatFileSize } from "../../helpers/media";
 import useDownload from "../../hooks/media/useDownload";
 import Icon from "../Icon";
 import Touchable from "../Touchable";
@@ -16,10 +17,11 @@ export default function AttachmentRow({ file, onLongPress }) {
   const { startDownload, fraction, isDownloading } = useDownload(file);
   const canPreview = hasPreview(file);
   const downloadLabel = t("media.downloadNamed", { name: file.name });
+  const actionLabel = canPreview ? t("media.openNamed", { name: file.name }) : downloadLabel;
   return (
     <>
       <Touchable
-        aria-label={canPreview ? t("media.openNamed", { name: file.name }) : downloadLabel}
+        aria-label={`${actionLabel}, ${formatFileSize(file.sizeBytes)}`}
         disabled={isDownloading}
         className="flex-row items-center gap-3 rounded-xl border border-border bg-surface p-2 pe-3"
         onPress={canPreview ? () => setIsOpen(true) : startDownload}

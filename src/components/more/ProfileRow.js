@@ -10,11 +10,7 @@ export default function ProfileRow({ onPress }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   return (
-    <Touchable
-      aria-label={`${t("people.profile")}: ${user.displayName}`}
-      className="flex-row items-center gap-3 rounded-2xl bg-surface p-4"
-      onPress={onPress}
-    >
+    <Touchable className="flex-row items-center gap-3 rounded-2xl bg-surface p-4" onPress={onPress}>
       <Avatar person={user} size={56} />
       <LabelWithHint variant="heading" label={user.displayName} hint={t("more.profileHint")} />
       <Icon icon={ChevronRight} tone="muted" size={18} isDirectional />
