@@ -5,12 +5,19 @@ import path from "node:path";
 
 // Each test file has a connection pool, and PostgreSQL allows 100 connections by default.
 const CONCURRENCY = Math.min(availableParallelism(), 4);
+const TEST_FILE_TIMEOUT_MS = 10 * 60_000;
 
 function createNodeTestCommand(directory) {
   const testFiles = readdirSync(directory, { recursive: true })
     .filter((fileName) => fileName.endsWith(".test.js"))
     .map((fileName) => path.join(directory, fileName));
-  return ["--test", "--test-reporter=spec", `--test-concurrency=${CONCURRENCY}`, ...testFiles];
+  return [
+    "--test",
+    "--test-reporter=spec",
+    `--test-concurrency=${CONCURRENCY}`,
+    `--test-timeout=${TEST_FILE_TIMEOUT_MS}`,
+    ...testFiles,
+  ];
 }
 
 const COMMANDS_BY_SUITE = {

@@ -4,8 +4,8 @@ import { test } from "node:test";
 import { createAccount } from "../server/admin/fixtures.js";
 import { clickButton, expectText, signIn } from "../support/browser.js";
 import { chooseFiles } from "../support/browserFiles.js";
+import { openPrintedDocument } from "../support/browserPrint.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
-import { waitUntil } from "../support/waitUntil.js";
 
 const { server, openPage } = await startBrowserSuite();
 const admin = await server.createUser({ role: "admin", displayName: "Anke Brandt" });
@@ -19,19 +19,6 @@ async function openImport(content) {
     { name: "staff.csv", content },
   ]);
   return page;
-}
-
-/** Clicks the button `name`, and returns a new page that shows the document it prints. */
-async function openPrintedDocument(page, name) {
-  await page.evaluate(() => {
-    const keepHtml = ({ target }) => (window.printedHtml ??= target.srcdoc);
-    document.addEventListener("load", keepHtml, true);
-  });
-  await clickButton(page, name);
-  const html = await waitUntil(() => page.evaluate(() => window.printedHtml));
-  const printedPage = await page.context().newPage();
-  await printedPage.setContent(html);
-  return printedPage;
 }
 
 test("an imported person signs in with the password on their letter", async () => {

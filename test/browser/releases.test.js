@@ -81,16 +81,28 @@ test("Chromium accepts the web app manifest", async () => {
   assert.deepEqual([errors, JSON.parse(data).display], [[], "standalone"]);
 });
 
+/** A new worker takes over once the old one idles out, which it never does under a debugger. */
+async function waitForNewController(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("ServiceWorker.enable");
+  await waitUntil(async () => {
+    const isWaiting = await page.evaluate(async () =>
+      Boolean((await navigator.serviceWorker.ready).waiting),
+    );
+    if (isWaiting) await devTools.send("ServiceWorker.stopAllWorkers");
+    return page.evaluate(() => window.hasNewController);
+  });
+}
+
 test("an open page loads a new release at its next change of screen", async () => {
   const page = await openInstalledPage(await server.createUser());
   await replaceInFile("index.html", "<body>", '<body data-release="next">');
   await replaceInFile("service-worker.js", /("index.html",revision:")/, "$1next");
-  await Promise.all([
-    page.evaluate(
-      () => new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = resolve)),
-    ),
-    server.restart(),
-  ]);
+  await page.evaluate(() => {
+    navigator.serviceWorker.oncontrollerchange = () => (window.hasNewController = true);
+  });
+  await server.restart();
+  await waitForNewController(page);
   await clickButton(page, "Back");
   await clickButton(page, /^Change password/);
   await page.locator("body[data-release=next]").waitFor();
