@@ -50,11 +50,6 @@ export default [
     }),
   },
   {
-    route: "POST /auth/password-reset",
-    expected: [204, 204, 204, 204, 204],
-    prepare: ({ employee }) => ({ body: { username: employee.username } }),
-  },
-  {
     route: "POST /auth/password-reset/confirmation",
     expected: [204, 204, 204, 204, 204],
     prepare: async ({ server }) => {
@@ -62,6 +57,13 @@ export default [
       const code = await requestResetCode(server, user);
       return { body: { username: user.username, code, newPassword: NEW_PASSWORD } };
     },
+  },
+  // After the row above, because a full malformed-input run exhausts the rate limit that its
+  // `prepare` needs.
+  {
+    route: "POST /auth/password-reset",
+    expected: [204, 204, 204, 204, 204],
+    prepare: ({ employee }) => ({ body: { username: employee.username } }),
   },
   { route: "GET /me/email", expected: [401, 200, 200, 200, 200] },
   {
