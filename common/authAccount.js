@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 import { newPasswordSchema, passwordSchema, usernameSchema } from "./auth.js";
 import { defineErrors } from "./errors.js";
 import { emailSchema } from "./people.js";
+import { convertArabicDigits } from "./text.js";
 import { createCheck, languageSchema } from "./validation.js";
 
 export const CODE_LENGTH = 8;
@@ -16,13 +17,10 @@ export const MAIL_ERRORS = defineErrors({
 });
 
 const CODE_PATTERN = new RegExp(`^\\d{${CODE_LENGTH}}$`);
-const ARABIC_INDIC_DIGITS = "٠١٢٣٤٥٦٧٨٩";
 
 /** Removes spaces and hyphens, and converts the digits of an Arabic keypad. */
 function normalizeCode(code) {
-  return code
-    .replace(/[\s-]/g, "")
-    .replace(/[٠-٩]/g, (digit) => ARABIC_INDIC_DIGITS.indexOf(digit));
+  return convertArabicDigits(code).replace(/[\s-]/g, "");
 }
 
 const codeSchema = z.string().check(

@@ -1,5 +1,6 @@
+import { convertArabicDigits } from "./text.js";
+
 const DECIMAL_NUMBER = /^-?(\d+\.?\d*|\.\d+)$/;
-const ARABIC_INDIC_DIGITS = "٠١٢٣٤٥٦٧٨٩";
 const GROUPED_NUMBER_BY_SEPARATOR = {
   ",": /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/,
   ".": /^-?[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/,
@@ -15,10 +16,7 @@ function removeGroupSeparators(text, locale) {
  * since keypads offer either, unless the text is grouped in thousands as `locale` writes them.
  */
 export function parseDecimal(text, locale) {
-  const latinText = text
-    .replace(/[٠-٩]/g, (digit) => ARABIC_INDIC_DIGITS.indexOf(digit))
-    .replace("٫", ".")
-    .replace(/\s/g, "");
+  const latinText = convertArabicDigits(text).replace("٫", ".").replace(/\s/g, "");
   const numberText = removeGroupSeparators(latinText, locale).replace(",", ".");
   return DECIMAL_NUMBER.test(numberText) ? Number(numberText) : undefined;
 }

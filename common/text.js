@@ -39,3 +39,10 @@ export function foldText(text) {
     .toLowerCase()
     .replace(REPLACED_LETTER, (letter) => LETTER_REPLACEMENTS[letter]);
 }
+
+const ARABIC_INDIC_DIGITS = "٠١٢٣٤٥٦٧٨٩";
+
+/** Converts the digits of an Arabic keypad to 0-9. */
+export function convertArabicDigits(text) {
+  return text.replace(/[٠-٩]/g, (digit) => ARABIC_INDIC_DIGITS.indexOf(digit));
+}
