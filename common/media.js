@@ -32,3 +32,5 @@ export const mediaFileSchema = z.looseObject({
 export function getMediaKind(file) {
   return findMediaType(file.mimeType)?.kind;
 }
+
+export const isImage = (file) => getMediaKind(file) === "image";

@@ -1,4 +1,4 @@
-import { getMediaKind } from "../../common/media.js";
+import { isImage } from "../../common/media.js";
 import { createFieldError } from "../../common/validation.js";
 
 /**
@@ -51,6 +51,6 @@ export async function setHeldImage(transaction, { holder, mediaId, userId, path 
 
 /** Throws a 400 for the field at `path` unless each of `files` is an image. */
 export function requireImages(files, path) {
-  if (files.every((file) => getMediaKind(file) === "image")) return;
+  if (files.every(isImage)) return;
   throw createFieldError(path, { code: "image_required", message: "Choose a picture" });
 }

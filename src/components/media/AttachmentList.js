@@ -1,11 +1,10 @@
 import { View } from "react-native";
-import { getMediaKind } from "../../../common/media";
+import { getMediaKind, isImage } from "../../../common/media";
 import { joinClasses } from "../../helpers/classNames";
 import AttachmentRow from "./AttachmentRow";
 import ImageGrid from "./ImageGrid";
 import VideoPlayer from "./VideoPlayer";
 
-const isImage = (file) => getMediaKind(file) === "image";
 const isVideo = (file) => getMediaKind(file) === "video";
 
 /** Stored `files` across the parent's width: a grid of images, then videos, then rows. */

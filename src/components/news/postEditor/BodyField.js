@@ -1,7 +1,7 @@
 import { lazy, Suspense, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { getMediaKind } from "../../../../common/media";
+import { isImage } from "../../../../common/media";
 import { findPeople } from "../../../hooks/people/findPeople";
 import useColors from "../../../hooks/useColors";
 import { loadImageUrl } from "../../../libs/news/imageUrl";
@@ -19,8 +19,6 @@ const WEB_VIEW_OPTIONS = {
   nestedScrollEnabled: true,
   contentInsetAdjustmentBehavior: "never",
 };
-
-const isImage = (file) => getMediaKind(file) === "image";
 
 /** The editor as the trigger of an AttachButton: its toolbar calls `onPress` to pick pictures. */
 function EditorFrame({ editorRef, onPress, label: _label, isBusy: _isBusy, ...editorProps }) {
