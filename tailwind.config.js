@@ -15,6 +15,8 @@ export default {
   presets: [nativewindPreset],
   // The theme follows the media query below. NativeWind throws under the dev server with "media".
   darkMode: "class",
+  // Otherwise every element declares 51 variables, which slows each style recalculation.
+  experimental: { optimizeUniversalDefaults: true },
   // Components build these class names from a `tone` property.
   safelist: TOKENS.flatMap((token) => [`text-${token}`, `bg-${token}`]),
   theme: {

@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import useDirection from "../hooks/useDirection";
 
 /** Sets the layout direction, and provides the gesture and keyboard handling that phones need. */
 export default function PlatformRoot({ children }) {
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   return (
-    <GestureHandlerRootView style={{ flex: 1, direction: i18n.dir(i18n.language ?? "en") }}>
+    <GestureHandlerRootView style={{ flex: 1, direction }}>
       <KeyboardProvider>{children}</KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,8 @@
 import { createContext, useContext } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { joinClasses } from "../helpers/classNames";
 import useColors from "../hooks/useColors";
+import useDirection from "../hooks/useDirection";
 import Field from "./Field";
 import Icon from "./Icon";
 
@@ -21,7 +21,7 @@ export default function TextField({
   className,
   ...inputProps
 }) {
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   const colors = useColors();
   const { Input } = useContext(TextInputContext);
   return (
@@ -44,7 +44,7 @@ export default function TextField({
             paddingStart: icon ? 44 : 16,
             paddingEnd: endControl ? 48 : 16,
             // Unlike Text, TextInput does not mirror its alignment with the layout.
-            textAlign: i18n.dir() === "rtl" ? "right" : undefined,
+            textAlign: direction === "rtl" ? "right" : undefined,
           }}
           {...inputProps}
         />

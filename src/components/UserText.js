@@ -1,9 +1,9 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, Text } from "react-native";
 import { splitLinks } from "../../common/links";
 import { splitMentions } from "../../common/mentions";
 import { getTextDirection } from "../../common/text";
+import useDirection from "../hooks/useDirection";
 import { openLink } from "../libs/openLink";
 import AppText from "./AppText";
 
@@ -25,12 +25,11 @@ export default function UserText({
   hasLinks = true,
   ...props
 }) {
-  const { i18n } = useTranslation();
+  const interfaceDirection = useDirection();
   const segments = useMemo(() => {
     const parts = hasLinks ? splitLinks(text) : [{ text }];
     return parts.flatMap((part) => (part.url ? part : splitMentions(part.text, mentions)));
   }, [text, mentions, hasLinks]);
-  const interfaceDirection = i18n.dir();
   const direction = getTextDirection(text) ?? interfaceDirection;
 
   function renderSegment(segment, index) {

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { getLocale, i18n } from "../libs/i18n";
+import { getDirection, getLocale, i18n } from "../libs/i18n";
 
 const DATE_FORMATS = {
   time: { timeStyle: "short" },
@@ -60,7 +60,7 @@ export function formatPercent(fraction) {
  */
 export function joinDetails(...details) {
   const texts = details.filter(Boolean);
-  if (i18n.dir() === "ltr") return texts.join(" · ");
+  if (getDirection() === "ltr") return texts.join(" · ");
   return RIGHT_TO_LEFT_MARK + texts.map((text) => ISOLATE_START + text + ISOLATE_END).join(" · ");
 }
 

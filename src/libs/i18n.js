@@ -1,6 +1,5 @@
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import { getBaseLanguage } from "../../common/languages";
 import { LOCALE_LOADERS } from "../locales";
 import "./pluralRules";
@@ -8,7 +7,7 @@ import { deviceStore } from "./storage";
 
 const LANGUAGE_KEY = "language";
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 // React escapes all text when it renders.
 i18n.init({
   resources: {},
@@ -18,6 +17,11 @@ i18n.init({
 });
 
 let requestedTags;
+let direction = "ltr";
+
+// `i18n.dir` creates an Intl.Locale on each call, which is too slow for every text of a list.
+i18n.on("languageChanged", (language) => (direction = i18n.dir(language)));
+export const getDirection = () => direction;
 
 export const getDeviceLanguages = () => getLocales().map((locale) => locale.languageTag);
 export const loadChosenLanguage = () => deviceStore.get(LANGUAGE_KEY);

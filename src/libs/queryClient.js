@@ -5,6 +5,7 @@ const STALE_TIME_MS = 30_000;
 const MAX_RETRIES = 2;
 
 export const CURRENT_USER_KEY = ["me"];
+export const CHAT_TIMELINES_KEY = ["chats", "timeline"];
 
 /** Query options for data that stays out of the offline copy: searches and the admin console. */
 export const EPHEMERAL_QUERY = { gcTime: 5 * 60_000, meta: { isEphemeral: true } };
@@ -21,6 +22,22 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: "always" },
   },
 });
+
+// Set here, because the offline copy restores these queries before the chat modules load.
+queryClient.setQueryDefaults(CHAT_TIMELINES_KEY, {
+  meta: { hasOwnCatchUp: true },
+  staleTime: 0,
+  // It compares by index, so a prepended page would give every message a new identity.
+  structuralSharing: false,
+});
+
+/** The promises of the fetches in flight: those under `queryKey`, or all. */
+export function listFetchPromises(queryKey) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: "fetching" })
+    .map((query) => query.promise);
+}
 
 /** Infinite-query options for a `{ items, next }` route. `fetchPage` receives `{ after }`. */
 export function createPagedQuery(queryKey, fetchPage, options) {

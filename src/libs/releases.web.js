@@ -1,8 +1,8 @@
 import { store } from "../redux/store";
 import { hasDrafts } from "./drafts";
 import { warnBeforeClose } from "./outbox/tabs";
-import { socket } from "./socket";
 
+let registration;
 let isReleasePending = false;
 let blockerCount = 0;
 
@@ -23,11 +23,11 @@ export function applyPendingRelease() {
   if (isReleasePending && blockerCount === 0 && !hasInputInMemory) window.location.reload();
 }
 
-/** Installs the service worker, which opens the app without a network, and looks for new releases. */
+/** Installs the service worker, which opens the app without a network, and notices new releases. */
 export async function watchReleases() {
   const { serviceWorker } = navigator;
   // Private windows and untrusted certificates refuse service workers; the app then needs a network to open.
-  const registration = await serviceWorker?.register("/app/service-worker.js").catch(() => null);
+  registration = await serviceWorker?.register("/app/service-worker.js").catch(() => null);
   if (!registration) return;
 
   let hasController = Boolean(serviceWorker.controller);
@@ -37,6 +37,8 @@ export async function watchReleases() {
     // A page in use waits for its next change of screen.
     if (!navigator.userActivation?.hasBeenActive) applyPendingRelease();
   });
-  // A release restarts the server, so it is always followed by a reconnect.
-  socket.on("connect", () => registration.update().catch(() => {}));
+}
+
+export function checkForRelease() {
+  registration?.update().catch(() => {});
 }

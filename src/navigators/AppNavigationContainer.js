@@ -1,14 +1,14 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import useColors from "../hooks/useColors";
+import useDirection from "../hooks/useDirection";
 
 const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Everyhand` : "Everyhand"),
 };
 
 export default function AppNavigationContainer(props) {
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   const { background, surface } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card: surface } }),
@@ -17,7 +17,7 @@ export default function AppNavigationContainer(props) {
   return (
     <NavigationContainer
       theme={theme}
-      direction={i18n.dir()}
+      direction={direction}
       documentTitle={DOCUMENT_TITLE}
       {...props}
     />

@@ -32,9 +32,19 @@ body :is(input, textarea):placeholder-shown {
   color: rgb(var(--color-muted));
 }
 
-/* The stack hides covered screens with display: none, where a list measures each row as 0 high and
-   so loads and mounts all of them. visibility hides them without removing their layout. */
-#root [aria-hidden="true"][style*="display: none"] {
-  display: flex !important;
-  visibility: hidden;
+/* Containment keeps a change in one screen from laying out the others. */
+#root .scene {
+  contain: strict;
+  outline: none;
+}
+
+/* Unlike visibility, this leaves the styles of all descendants as they are. */
+.hidden-scene {
+  content-visibility: hidden;
+}
+
+@supports not (content-visibility: hidden) {
+  .hidden-scene {
+    visibility: hidden;
+  }
 }

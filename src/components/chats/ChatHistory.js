@@ -3,6 +3,7 @@ import { useCallback, useImperativeHandle, useMemo, useRef, useState } from "rea
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { buildMessageRows, findTargetIndex } from "../../helpers/chats/messageRows";
+import { isMessageWrite } from "../../helpers/chats/messageWrite";
 import useReadMarker from "../../hooks/chats/useReadMarker";
 import useTimeline from "../../hooks/chats/useTimeline";
 import { useQueuedWrites } from "../../hooks/outbox/useQueuedWrites";
@@ -27,7 +28,7 @@ export default function ChatHistory({ ref, chat, sourceId, handlers }) {
   const [target, setTarget] = useState(() => getInitialTarget(chat, sourceId));
   const { query, timeline, isWindow, olderPaging, newerPaging } = useTimeline(chat, target);
   const writes = useQueuedWrites(
-    (write) => write.context?.chatId === chat.id && write.kind.startsWith("message"),
+    (write) => write.context?.chatId === chat.id && isMessageWrite(write),
   );
   const rows = useMemo(
     () => buildMessageRows({ timeline, writes, user, readSeq }),

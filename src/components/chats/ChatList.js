@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import MessageCirclePlus from "lucide-react-native/icons/message-circle-plus";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useChatList from "../../hooks/chats/useChatList";
+import Deferred from "../Deferred";
 import EmptyState from "../EmptyState";
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
 import PagedList from "../PagedList";
@@ -13,28 +15,33 @@ export default function ChatList({ selectedId, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, chats } = useChatList();
+  const renderChat = useCallback(
+    (chat) => <ChatRow chat={chat} isSelected={chat.id === selectedId} onSelect={onSelect} />,
+    [selectedId, onSelect],
+  );
   return (
-    <View className="flex-1">
-      <FloatingButton
-        icon={MessageCirclePlus}
-        label={t("chats.newChat")}
-        onPress={() => navigation.navigate("NewChat")}
-      />
-      <PagedList
-        query={query}
-        items={chats}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
-        empty={
-          <EmptyState
-            icon={MessageCircle}
-            title={t("chats.emptyTitle")}
-            hint={t("chats.emptyHint")}
-          />
-        }
-        renderItem={(chat) => (
-          <ChatRow chat={chat} isSelected={chat.id === selectedId} onPress={() => onSelect(chat)} />
-        )}
-      />
-    </View>
+    // Each message also changes its row here, which must not delay it in the open chat.
+    <Deferred>
+      <View className="flex-1">
+        <FloatingButton
+          icon={MessageCirclePlus}
+          label={t("chats.newChat")}
+          onPress={() => navigation.navigate("NewChat")}
+        />
+        <PagedList
+          query={query}
+          items={chats}
+          bottomPadding={FLOATING_BUTTON_CLEARANCE}
+          empty={
+            <EmptyState
+              icon={MessageCircle}
+              title={t("chats.emptyTitle")}
+              hint={t("chats.emptyHint")}
+            />
+          }
+          renderItem={renderChat}
+        />
+      </View>
+    </Deferred>
   );
 }

@@ -1,4 +1,5 @@
 import BellOff from "lucide-react-native/icons/bell-off";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatChatTitle, formatMessagePreview } from "../../helpers/chats/chatText";
@@ -41,13 +42,13 @@ function LastMessage({ chat }) {
   );
 }
 
-export default function ChatRow({ chat, isSelected, onPress }) {
+function ChatRow({ chat, isSelected, onSelect }) {
   const { t } = useTranslation();
   const unsentState = chat.unsentWrite?.state;
   return (
     <Touchable
       aria-current={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(chat)}
       className={joinClasses(
         "mx-3 mt-2 flex-row items-center gap-3 rounded-[20px] p-3",
         isSelected ? "bg-tint" : "bg-surface",
@@ -82,3 +83,5 @@ export default function ChatRow({ chat, isSelected, onPress }) {
     </Touchable>
   );
 }
+
+export default memo(ChatRow);

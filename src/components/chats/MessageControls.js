@@ -1,16 +1,16 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import useDirection from "../../hooks/useDirection";
 
 const ACTIVATION_DISTANCE = 16;
 const REPLY_DISTANCE = 56;
 
 /** The line that holds a bubble: swiping it replies, and a long press opens the actions. */
 export default function MessageControls({ isOwn, isEnabled, onOpenActions, onReply, children }) {
-  const { i18n } = useTranslation();
-  const directionSign = i18n.dir() === "rtl" ? -1 : 1;
+  const direction = useDirection();
+  const directionSign = direction === "rtl" ? -1 : 1;
   const distance = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: distance.get() * directionSign }],

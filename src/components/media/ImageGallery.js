@@ -1,9 +1,9 @@
 import { createContext, use } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ImageViewing from "react-native-image-viewing";
 import { describeError } from "../../helpers/errorText";
 import { useLocalImageCopies } from "../../hooks/media/useMediaContent";
+import useDirection from "../../hooks/useDirection";
 import Notice from "../Notice";
 import ToastHost from "../ToastHost";
 import ViewerHeader from "./ViewerHeader";
@@ -15,11 +15,11 @@ const HeaderContext = createContext(null);
 const HOST_STYLE = { position: "absolute", direction: "ltr" };
 
 function GalleryHeader() {
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   const { error, ...headerProps } = use(HeaderContext);
   return (
     <>
-      <View style={{ direction: i18n.dir() }}>
+      <View style={{ direction }}>
         <ViewerHeader {...headerProps} />
         {error && <Notice tone="danger" message={describeError(error)} className="m-4" />}
       </View>

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getViewerSize } from "../../helpers/media";
+import useDirection from "../../hooks/useDirection";
 import IconButton from "../IconButton";
 import FullImage from "./FullImage";
 import ViewerModal from "./ViewerModal";
@@ -13,13 +14,14 @@ const STEPS_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** Pages through `files` by buttons or the arrow keys. */
 export default function ImageGallery({ files, index, subtitle, onIndexChange, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const direction = useDirection();
   const file = files[index];
   const moveIndex = (step) => onIndexChange((index + step + files.length) % files.length);
 
   const handleKeyDown = useEffectEvent(({ key }) => {
     const step = STEPS_BY_KEY[key];
-    if (step) moveIndex(i18n.dir() === "rtl" ? -step : step);
+    if (step) moveIndex(direction === "rtl" ? -step : step);
   });
   useEffect(() => {
     const listener = (event) => handleKeyDown(event);

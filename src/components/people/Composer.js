@@ -6,6 +6,7 @@ import { filterMentionedPeople } from "../../../common/mentions";
 import { countCharacters, getTextDirection } from "../../../common/text";
 import useMentionSearch from "../../hooks/people/useMentionSearch";
 import useColors from "../../hooks/useColors";
+import useDirection from "../../hooks/useDirection";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
 import ComposerInput, { moveCaret } from "./ComposerInput";
@@ -38,7 +39,8 @@ export default function Composer({
   inputRef: outerRef,
   ...inputProps
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const interfaceDirection = useDirection();
   const colors = useColors();
   const innerRef = useRef(null);
   const inputRef = outerRef ?? innerRef;
@@ -113,7 +115,7 @@ export default function Composer({
           onChangeText={(nextText) => onChange({ ...value, text: nextText })}
           onSelectionChange={(event) => setCaretIndex(event.nativeEvent.selection.end)}
           onKeyCommand={runKeyCommand}
-          style={INPUT_STYLES[getTextDirection(text) ?? i18n.dir()]}
+          style={INPUT_STYLES[getTextDirection(text) ?? interfaceDirection]}
           className="max-h-36 min-h-11 flex-1 rounded-3xl bg-field px-4 py-2.5 font-regular text-[16px] text-content"
           {...inputProps}
         />

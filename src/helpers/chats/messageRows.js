@@ -1,3 +1,7 @@
+import { shallowEqual } from "react-redux";
+
+const rowByMessage = new WeakMap();
+
 const getDayKey = (timestamp) => new Date(timestamp).toDateString();
 
 /** The message that a queued `message` write will create. It has no `seq`. */
@@ -31,6 +35,12 @@ function applyWrite(row, write) {
   return { message: { ...message, text: write.summary, mentions: write.context.mentions }, write };
 }
 
+/** Returns the previous row of the same message if it is equal, so that the list skips its cell. */
+function reuseEqualRow(row) {
+  if (!shallowEqual(rowByMessage.get(row.message), row)) rowByMessage.set(row.message, row);
+  return rowByMessage.get(row.message);
+}
+
 /**
  * The rows of a chat: the timeline's messages with their queued changes, then the queued messages.
  * A row's `write` is what is pending or failed for it. The first message of another person after
@@ -51,7 +61,7 @@ export function buildMessageRows({ timeline, writes, user, readSeq }) {
     const isFirstUnread = message.id === firstUnread?.id;
     const isFirstOfSender =
       isFirstOfDay || isFirstUnread || previous.sender.id !== message.sender.id;
-    return { message, write, isFirstOfDay, isFirstUnread, isFirstOfSender };
+    return reuseEqualRow({ message, write, isFirstOfDay, isFirstUnread, isFirstOfSender });
   });
 }
 

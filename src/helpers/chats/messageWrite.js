@@ -1,5 +1,8 @@
 export const getChatOrderKey = (chatId) => `chat:${chatId}`;
 
+/** Whether `write` sends or changes a message, as opposed to changing its chat. */
+export const isMessageWrite = (write) => write.kind.startsWith("message");
+
 /** The outbox write that sends a message. The write and the message share `id`. */
 export function createMessageWrite({
   id,

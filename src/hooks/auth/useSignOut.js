@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { confirmAction } from "../../libs/confirmation";
 import { signOut } from "../../libs/session";
-import { useUnsentWrites } from "../outbox/useQueuedWrites";
+import { selectUnsentWrites } from "../../redux/slice/outboxSlice";
+import { store } from "../../redux/store";
 
 /** Returns a function that signs out, after a warning when that would discard unsent writes. */
 export default function useSignOut() {
   const { t } = useTranslation();
-  const unsentCount = useUnsentWrites().filter((write) => !write.isDisposable).length;
   return async function confirmSignOut() {
+    const unsentCount = selectUnsentWrites(store.getState()).filter(
+      (write) => !write.isDisposable,
+    ).length;
     const isConfirmed =
       unsentCount === 0 ||
       (await confirmAction({

@@ -2,6 +2,7 @@ import { fetchChats } from "../../api/chats";
 import {
   createPagedQuery,
   flattenPages,
+  listFetchPromises,
   queryClient,
   updatePagedItems,
 } from "../../libs/queryClient";
@@ -28,9 +29,9 @@ export const findListedChat = (chatId) => getListedChats().find((chat) => chat.i
  */
 export async function applyCacheUpdate(queryKey, updateCache) {
   updateCache();
-  const queries = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: "fetching" });
-  if (queries.length === 0) return;
-  await Promise.allSettled(queries.map((query) => query.promise));
+  const fetchPromises = listFetchPromises(queryKey);
+  if (fetchPromises.length === 0) return;
+  await Promise.allSettled(fetchPromises);
   updateCache();
 }
 

@@ -6,7 +6,7 @@ import {
   createTimeline,
   trimTimeline,
 } from "../../helpers/chats/timeline";
-import { queryClient } from "../../libs/queryClient";
+import { CHAT_TIMELINES_KEY, queryClient } from "../../libs/queryClient";
 import { applyCacheUpdate } from "./chatCache";
 
 export const MESSAGE_PAGE_SIZE = 40;
@@ -14,16 +14,7 @@ const MAX_INACTIVE_MESSAGES = 100;
 // Beyond this many missed changes, starting again at the newest page is faster than catching up.
 const MAX_CATCH_UP_CHANGES = 500;
 
-const TIMELINES_KEY = ["chats", "timeline"];
-export const getTimelineKey = (chatId) => [...TIMELINES_KEY, chatId];
-
-// Defaults also cover the queries that are restored from the offline copy.
-queryClient.setQueryDefaults(TIMELINES_KEY, {
-  meta: { hasOwnCatchUp: true },
-  staleTime: 0,
-  // It compares by index, so a prepended page would give every message a new identity.
-  structuralSharing: false,
-});
+export const getTimelineKey = (chatId) => [...CHAT_TIMELINES_KEY, chatId];
 
 /** Resolves to `{ items, rev }`, or to null when the timeline should be loaded anew. */
 async function fetchChanges(chatId, sinceRev) {

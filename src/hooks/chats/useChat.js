@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { fetchChat, fetchMediaMessages, fetchMembers, fetchReaders } from "../../api/chats";
 import { isAccessError } from "../../api/errors";
 import { applyWritesToChat, getQueuedChat } from "../../helpers/chats/chatState";
+import { isMessageWrite } from "../../helpers/chats/messageWrite";
 import { createPagedQuery, EPHEMERAL_QUERY } from "../../libs/queryClient";
 import { useQueuedWrites } from "../outbox/useQueuedWrites";
 import usePagedQuery from "../usePagedQuery";
@@ -13,7 +14,9 @@ const UNCACHED_QUERY = { ...EPHEMERAL_QUERY, gcTime: 0 };
 
 /** `chat` includes queued writes, and has `isQueued` while the server does not know it yet. */
 export function useChat(chatId) {
-  const writes = useQueuedWrites((write) => write.context?.chatId === chatId);
+  const writes = useQueuedWrites(
+    (write) => write.context?.chatId === chatId && !isMessageWrite(write),
+  );
   const createWrite = writes.find((write) => write.kind === "chatCreate");
   const query = useQuery({
     queryKey: getChatKey(chatId),

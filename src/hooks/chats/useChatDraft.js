@@ -59,10 +59,12 @@ export default function useChatDraft(chatId) {
   async function submitDraft(content) {
     // Cleared before the write is stored, so that a second tap cannot send it twice.
     setDraft(undefined);
+    const message = { ...content, chatId, files, replyTo: draft.replyTo };
+    if (files.length === 0) return sendMessage(message);
     setSubmittedFiles((current) => [...current, ...files]);
     try {
-      await sendMessage({ ...content, chatId, files, replyTo: draft.replyTo });
-      if (files.length > 0) draftFiles.removeFiles(files);
+      await sendMessage(message);
+      draftFiles.removeFiles(files);
     } finally {
       setSubmittedFiles((current) => current.filter((file) => !files.includes(file)));
     }

@@ -1,4 +1,5 @@
 import { shallowEqual, useSelector } from "react-redux";
+import { selectUnsentWrites } from "../../redux/slice/outboxSlice";
 
 /**
  * The outbox's writes that satisfy `isMatch`, oldest first. `state` is "pending", "failed", or
@@ -9,7 +10,7 @@ export function useQueuedWrites(isMatch) {
 }
 
 export function useUnsentWrites() {
-  return useQueuedWrites((write) => write.state !== "sent");
+  return useSelector(selectUnsentWrites, shallowEqual);
 }
 
 export function useQueuedWrite(writeId) {

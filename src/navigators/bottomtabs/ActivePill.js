@@ -1,22 +1,11 @@
-import { useEffect, useState } from "react";
-import { Animated, Platform, View } from "react-native";
+import { View } from "react-native";
+import SpringView from "./SpringView";
 
-const SPRING = { damping: 20, stiffness: 220, useNativeDriver: Platform.OS !== "web" };
-
-/** The tint behind the active tab's icon. It springs to `offset` along `transformName`. */
-export default function ActivePill({ transformName, offset, tabWidth }) {
-  const [position] = useState(() => new Animated.Value(offset));
-  useEffect(() => {
-    const animation = Animated.spring(position, { toValue: offset, ...SPRING });
-    animation.start();
-    return () => animation.stop();
-  }, [position, offset]);
-
+/** The tint behind the active tab's icon. Its other properties are those of SpringView. */
+export default function ActivePill({ tabWidth, ...springProps }) {
   return (
-    <Animated.View
-      style={{ position: "absolute", width: tabWidth, transform: [{ [transformName]: position }] }}
-    >
+    <SpringView style={{ position: "absolute", width: tabWidth }} {...springProps}>
       <View className="mt-2 h-8 w-14 self-center rounded-full bg-tint" />
-    </Animated.View>
+    </SpringView>
   );
 }

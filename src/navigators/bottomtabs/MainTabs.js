@@ -3,10 +3,10 @@ import { Platform } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import usePushService from "../../hooks/notifications/usePushService";
 import useSearchShortcut from "../../hooks/search/useSearchShortcut";
-import useBackgroundWork from "../../hooks/useBackgroundWork";
 import useLayout from "../../hooks/useLayout";
 import { getTabName, TAB_ROUTES } from "../stack/routes";
 import TabStack from "../stack/TabStack";
+import useBackgroundWork from "../useBackgroundWork";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
+import { useCallback } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Logo from "../../components/Logo";
+import useDirection from "../../hooks/useDirection";
 import useLayout from "../../hooks/useLayout";
-import { TAB_ROUTES } from "../stack/routes";
 import ActivePill from "./ActivePill";
 import TabButton from "./TabButton";
 
@@ -11,22 +11,27 @@ const RAIL_TAB_HEIGHT = 72;
 
 /** The tabs: a bar along the bottom of each tab's first screen, or a side rail on wide screens. */
 export default function TabBar({ state, navigation, insets }) {
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   const { hasRail } = useLayout();
   const { width } = useWindowDimensions();
 
-  function selectTab(route, isSelected) {
-    // The focused stack listens to this event and returns to its first screen.
-    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-    if (!isSelected) navigation.navigate(route.name);
-  }
+  const selectTab = useCallback(
+    (tabIndex) => {
+      const { routes, index: selectedIndex } = navigation.getState();
+      const { key, name } = routes[tabIndex];
+      // The focused stack listens to this event and returns to its first screen.
+      navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+      if (tabIndex !== selectedIndex) navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   const buttons = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
-      tab={TAB_ROUTES[index].tab}
+      tabIndex={index}
       isSelected={index === state.index}
-      onPress={() => selectTab(route, index === state.index)}
+      onSelect={selectTab}
       className={hasRail ? "h-[72px]" : "min-h-16 flex-1"}
     />
   ));
@@ -57,7 +62,7 @@ export default function TabBar({ state, navigation, insets }) {
 
   if (state.routes[state.index].state?.routes.length > 1) return null;
   const tabWidth = (width - insets.left - insets.right) / state.routes.length;
-  const offset = state.index * tabWidth * (i18n.dir() === "rtl" ? -1 : 1);
+  const offset = state.index * tabWidth * (direction === "rtl" ? -1 : 1);
   return (
     <View
       role="navigation"

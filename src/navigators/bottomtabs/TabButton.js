@@ -1,15 +1,17 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import CountBadge from "../../components/CountBadge";
 import Icon from "../../components/Icon";
 import Touchable from "../../components/Touchable";
+import { TAB_ROUTES } from "../stack/routes";
 
 const useNoBadge = () => 0;
 
-export default function TabButton({ tab, isSelected, onPress, className }) {
+function TabButton({ tabIndex, isSelected, onSelect, className }) {
   const { t } = useTranslation();
-  const { icon, labelKey, useBadgeCount = useNoBadge } = tab;
+  const { icon, labelKey, useBadgeCount = useNoBadge } = TAB_ROUTES[tabIndex].tab;
   const badgeCount = useBadgeCount();
   const label = t(labelKey);
   const tone = isSelected ? "brand" : "muted";
@@ -18,7 +20,7 @@ export default function TabButton({ tab, isSelected, onPress, className }) {
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t("common.labelWithNew", { label, number: badgeCount }) : label}
-      onPress={onPress}
+      onPress={() => onSelect(tabIndex)}
       className={`flex-col-reverse items-center justify-end gap-0.5 rounded-2xl pt-2 ${className}`}
     >
       {/* Before the badge, so that the visible text has the order of the accessible name. */}
@@ -38,3 +40,5 @@ export default function TabButton({ tab, isSelected, onPress, className }) {
     </Touchable>
   );
 }
+
+export default memo(TabButton);

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
+import { joinClasses } from "../../helpers/classNames";
 
 // Under any other presentation a covered screen gets `display: none`. Its virtualised lists then
 // measure every row as 0 high and lose their scroll offset.
@@ -8,7 +9,7 @@ export const SCENE_OPTIONS = { headerShown: false, presentation: "transparentMod
 
 function hasVisibleFocus() {
   const { activeElement, body } = document;
-  return activeElement !== body && getComputedStyle(activeElement).visibility === "visible";
+  return activeElement !== body && !activeElement.closest(".hidden-scene");
 }
 
 /**
@@ -31,8 +32,7 @@ export default function Scene({ children }) {
     <View
       ref={sceneRef}
       tabIndex={-1}
-      className="flex-1 bg-background"
-      style={{ outlineStyle: "none", visibility: isFocused ? "visible" : "hidden" }}
+      className={joinClasses("scene flex-1 bg-background", !isFocused && "hidden-scene")}
       onFocus={(event) => (lastFocusedElement.current = event.target)}
     >
       {children}

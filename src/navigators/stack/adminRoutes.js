@@ -1,6 +1,4 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/admin"));
+import createLazyScreen from "./createLazyScreen";
 
 /** Rows of `[name, path, parent]`. Each screen is the export `<name>Screen`. */
 const SCREENS = [
@@ -26,5 +24,5 @@ export default SCREENS.map(([name, path, parent]) => ({
   path,
   parent,
   minimumRole: "admin",
-  component: getScreen(`${name}Screen`),
+  component: createLazyScreen(`${name}Screen`),
 }));

@@ -1,11 +1,9 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/auth"));
+import createLazyScreen from "./createLazyScreen";
 
 export const FORGOT_PASSWORD_ROUTE = {
   name: "ForgotPassword",
   path: "forgot-password",
-  component: getScreen("ForgotPasswordScreen"),
+  component: createLazyScreen("ForgotPasswordScreen"),
 };
 
 export default [
@@ -13,13 +11,18 @@ export default [
     name: "ChangePassword",
     path: "password",
     parent: "More",
-    component: getScreen("ChangePasswordScreen"),
+    component: createLazyScreen("ChangePasswordScreen"),
   },
   {
     name: "RecoveryEmail",
     path: "email",
     parent: "More",
-    component: getScreen("RecoveryEmailScreen"),
+    component: createLazyScreen("RecoveryEmailScreen"),
   },
-  { name: "Devices", path: "devices", parent: "More", component: getScreen("DevicesScreen") },
+  {
+    name: "Devices",
+    path: "devices",
+    parent: "More",
+    component: createLazyScreen("DevicesScreen"),
+  },
 ];

@@ -1,9 +1,12 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/cards"));
+import createLazyScreen from "./createLazyScreen";
 
 export default [
-  { name: "Cards", path: "cards", parent: "More", component: getScreen("CardsScreen") },
-  { name: "NewCard", path: "cards/new", parent: "Cards", component: getScreen("NewCardScreen") },
-  { name: "Card", path: "cards/:id", parent: "Cards", component: getScreen("CardScreen") },
+  { name: "Cards", path: "cards", parent: "More", component: createLazyScreen("CardsScreen") },
+  {
+    name: "NewCard",
+    path: "cards/new",
+    parent: "Cards",
+    component: createLazyScreen("NewCardScreen"),
+  },
+  { name: "Card", path: "cards/:id", parent: "Cards", component: createLazyScreen("CardScreen") },
 ];

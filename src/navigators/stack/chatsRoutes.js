@@ -1,12 +1,11 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useUnreadMessageCount } from "../../hooks/chats/useChatList";
-import createLazyScreens from "./createLazyScreens";
+import createLazyScreen from "./createLazyScreen";
 
-const getScreen = createLazyScreens(() => import("../../screens/chats"));
-const ChatsScreen = getScreen("ChatsScreen");
+const ChatsScreen = createLazyScreen("ChatsScreen");
 
 function createRoute(name, path) {
-  return { name, path, parent: "Chats", component: getScreen(`${name}Screen`) };
+  return { name, path, parent: "Chats", component: createLazyScreen(`${name}Screen`) };
 }
 
 export default [

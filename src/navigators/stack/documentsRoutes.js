@@ -1,31 +1,34 @@
 import Folder from "lucide-react-native/icons/folder";
-import createLazyScreens from "./createLazyScreens";
+import createLazyScreen from "./createLazyScreen";
 
-const getScreen = createLazyScreens(() => import("../../screens/documents"));
-const LibraryScreen = getScreen("LibraryScreen");
+const LibraryScreen = createLazyScreen("LibraryScreen");
 
 const READER_ROUTES = [
   { name: "Folder", path: "folders/:id", component: LibraryScreen },
-  { name: "Document", path: "documents/:id", component: getScreen("DocumentScreen") },
+  { name: "Document", path: "documents/:id", component: createLazyScreen("DocumentScreen") },
   {
     name: "DocumentVersions",
     path: "documents/:id/versions",
-    component: getScreen("VersionsScreen"),
+    component: createLazyScreen("VersionsScreen"),
   },
 ];
 
 const EDITOR_ROUTES = [
-  { name: "NewFolder", path: "folders/new", component: getScreen("NewFolderScreen") },
-  { name: "EditFolder", path: "folders/:id/edit", component: getScreen("EditFolderScreen") },
-  { name: "MoveFolder", path: "folders/:id/move", component: getScreen("MoveFolderScreen") },
+  { name: "NewFolder", path: "folders/new", component: createLazyScreen("NewFolderScreen") },
+  { name: "EditFolder", path: "folders/:id/edit", component: createLazyScreen("EditFolderScreen") },
+  { name: "MoveFolder", path: "folders/:id/move", component: createLazyScreen("MoveFolderScreen") },
   {
     name: "RenameDocument",
     path: "documents/:id/rename",
-    component: getScreen("RenameDocumentScreen"),
+    component: createLazyScreen("RenameDocumentScreen"),
   },
-  { name: "MoveDocument", path: "documents/:id/move", component: getScreen("MoveDocumentScreen") },
-  { name: "MoveUpload", path: "documents/upload", component: getScreen("MoveUploadScreen") },
-  { name: "DocumentBin", path: "documents/bin", component: getScreen("BinScreen") },
+  {
+    name: "MoveDocument",
+    path: "documents/:id/move",
+    component: createLazyScreen("MoveDocumentScreen"),
+  },
+  { name: "MoveUpload", path: "documents/upload", component: createLazyScreen("MoveUploadScreen") },
+  { name: "DocumentBin", path: "documents/bin", component: createLazyScreen("BinScreen") },
 ];
 
 export default [

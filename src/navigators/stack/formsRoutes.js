@@ -1,27 +1,25 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/questions"));
+import createLazyScreen from "./createLazyScreen";
 
 export default [
-  { name: "Forms", path: "forms", parent: "More", component: getScreen("FormsScreen") },
+  { name: "Forms", path: "forms", parent: "More", component: createLazyScreen("FormsScreen") },
   {
     name: "FormEditor",
     path: "forms/editor",
     parent: "Forms",
     minimumRole: "editor",
-    component: getScreen("FormEditorScreen"),
+    component: createLazyScreen("FormEditorScreen"),
   },
   {
     name: "FormInbox",
     path: "forms/inbox",
     parent: "Forms",
-    component: getScreen("FormInboxScreen"),
+    component: createLazyScreen("FormInboxScreen"),
   },
   {
     name: "FormEntry",
     path: "forms/entries/:id",
     parent: "Forms",
-    component: getScreen("FormEntryScreen"),
+    component: createLazyScreen("FormEntryScreen"),
   },
-  { name: "Form", path: "forms/:id", parent: "Forms", component: getScreen("FormScreen") },
+  { name: "Form", path: "forms/:id", parent: "Forms", component: createLazyScreen("FormScreen") },
 ];

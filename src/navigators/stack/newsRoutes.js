@@ -1,8 +1,7 @@
 import Newspaper from "lucide-react-native/icons/newspaper";
 import NewsScreen from "../../screens/news/NewsScreen";
-import createLazyScreens from "./createLazyScreens";
+import createLazyScreen from "./createLazyScreen";
 
-const getScreen = createLazyScreens(() => import("../../screens/news"));
 const EDITOR_ROUTE = { parent: "News", minimumRole: "editor" };
 
 export default [
@@ -12,18 +11,23 @@ export default [
     component: NewsScreen,
     tab: { icon: Newspaper, labelKey: "tabs.news" },
   },
-  { name: "Post", path: "news/:id", parent: "News", component: getScreen("PostScreen") },
-  { ...EDITOR_ROUTE, name: "MyPosts", path: "news/mine", component: getScreen("MyPostsScreen") },
+  { name: "Post", path: "news/:id", parent: "News", component: createLazyScreen("PostScreen") },
+  {
+    ...EDITOR_ROUTE,
+    name: "MyPosts",
+    path: "news/mine",
+    component: createLazyScreen("MyPostsScreen"),
+  },
   {
     ...EDITOR_ROUTE,
     name: "PostEditor",
     path: "news/editor",
-    component: getScreen("PostEditorScreen"),
+    component: createLazyScreen("PostEditorScreen"),
   },
   {
     ...EDITOR_ROUTE,
     name: "PostReach",
     path: "news/:id/reach",
-    component: getScreen("PostReachScreen"),
+    component: createLazyScreen("PostReachScreen"),
   },
 ];

@@ -1,17 +1,21 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/planner"));
+import createLazyScreen from "./createLazyScreen";
 
 function createChildRoute(name, path, minimumRole) {
-  return { name, path, minimumRole, parent: "Planner", component: getScreen(`${name}Screen`) };
+  return {
+    name,
+    path,
+    minimumRole,
+    parent: "Planner",
+    component: createLazyScreen(`${name}Screen`),
+  };
 }
 
 export default [
   {
     name: "Planner",
     path: "planner",
-    component: getScreen("PlannerScreen"),
+    component: createLazyScreen("PlannerScreen"),
     tab: { icon: CalendarDays, labelKey: "tabs.planner" },
   },
   createChildRoute("NewBooking", "bookings/new"),

@@ -1,7 +1,5 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/search"));
+import createLazyScreen from "./createLazyScreen";
 
 export default [
-  { name: "Search", path: "search", parent: "News", component: getScreen("SearchScreen") },
+  { name: "Search", path: "search", parent: "News", component: createLazyScreen("SearchScreen") },
 ];

@@ -1,27 +1,35 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/questions"));
+import createLazyScreen from "./createLazyScreen";
 
 export default [
-  { name: "Surveys", path: "surveys", parent: "More", component: getScreen("SurveysScreen") },
+  {
+    name: "Surveys",
+    path: "surveys",
+    parent: "More",
+    component: createLazyScreen("SurveysScreen"),
+  },
   {
     name: "SurveyEditor",
     path: "surveys/editor",
     parent: "Surveys",
     minimumRole: "editor",
-    component: getScreen("SurveyEditorScreen"),
+    component: createLazyScreen("SurveyEditorScreen"),
   },
-  { name: "Survey", path: "surveys/:id", parent: "Surveys", component: getScreen("SurveyScreen") },
+  {
+    name: "Survey",
+    path: "surveys/:id",
+    parent: "Surveys",
+    component: createLazyScreen("SurveyScreen"),
+  },
   {
     name: "SurveyResults",
     path: "surveys/:id/results",
     parent: "Surveys",
-    component: getScreen("SurveyResultsScreen"),
+    component: createLazyScreen("SurveyResultsScreen"),
   },
   {
     name: "SurveyTexts",
     path: "surveys/:id/results/:questionId",
     parent: "Surveys",
-    component: getScreen("SurveyTextsScreen"),
+    component: createLazyScreen("SurveyTextsScreen"),
   },
 ];

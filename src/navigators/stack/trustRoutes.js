@@ -1,13 +1,16 @@
-import createLazyScreens from "./createLazyScreens";
-
-const getScreen = createLazyScreens(() => import("../../screens/trust"));
+import createLazyScreen from "./createLazyScreen";
 
 export default [
-  { name: "Privacy", path: "privacy", parent: "More", component: getScreen("PrivacyScreen") },
+  {
+    name: "Privacy",
+    path: "privacy",
+    parent: "More",
+    component: createLazyScreen("PrivacyScreen"),
+  },
   {
     name: "Report",
     path: "report/:type/:id",
     parent: "More",
-    component: getScreen("ReportScreen"),
+    component: createLazyScreen("ReportScreen"),
   },
 ];

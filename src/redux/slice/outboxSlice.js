@@ -15,5 +15,8 @@ const outboxSlice = createSlice({
   },
 });
 
+export const selectUnsentWrites = (state) =>
+  state.outbox.writes.filter((write) => write.state !== "sent");
+
 export const { writesChanged, uploadProgressed } = outboxSlice.actions;
 export default outboxSlice.reducer;

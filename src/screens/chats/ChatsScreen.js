@@ -1,4 +1,5 @@
 import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ChatHeading from "../../components/chats/ChatHeading";
@@ -19,10 +20,13 @@ export default function ChatsScreen({ navigation, route }) {
   const { id: chatId, sourceId, writeId } = route.params ?? {};
   const title = t("tabs.chats");
 
-  function openChat({ id }) {
-    if (chatId) navigation.replaceParams({ id });
-    else navigation.navigate("Chat", { id });
-  }
+  const openChat = useCallback(
+    ({ id }) => {
+      if (chatId) navigation.replaceParams({ id });
+      else navigation.navigate("Chat", { id });
+    },
+    [navigation, chatId],
+  );
 
   const list = <ChatList selectedId={chatId} onSelect={openChat} />;
   const heading = chatId && <ChatHeading key={chatId} chatId={chatId} />;

@@ -6,20 +6,19 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
-import Send from "lucide-react-native/icons/send";
 import Settings from "lucide-react-native/icons/settings";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import MenuRow from "../../components/MenuRow";
 import MenuSection from "../../components/MenuSection";
+import OutboxRow from "../../components/more/OutboxRow";
 import ProfileRow from "../../components/more/ProfileRow";
 import NotificationBell from "../../components/notifications/NotificationBell";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import useSignOut from "../../hooks/auth/useSignOut";
 import useUnhandledEntryCount from "../../hooks/forms/useUnhandledEntryCount";
-import { useUnsentWrites } from "../../hooks/outbox/useQueuedWrites";
 import { useCurrentUser, useHasRole } from "../../hooks/people/useCurrentUser";
 import useOpenSurveyCount from "../../hooks/surveys/useOpenSurveyCount";
 
@@ -30,7 +29,6 @@ export default function MoreScreen({ navigation }) {
   const confirmSignOut = useSignOut();
   const openSurveyCount = useOpenSurveyCount();
   const unhandledEntryCount = useUnhandledEntryCount();
-  const unsentCount = useUnsentWrites().length;
   const createOpener = (screenName) => () => navigation.navigate(screenName);
 
   return (
@@ -82,13 +80,7 @@ export default function MoreScreen({ navigation }) {
             hint={t("notices.hint")}
             onPress={createOpener("NoticeSettings")}
           />
-          <MenuRow
-            icon={Send}
-            label={t("outbox.title")}
-            hint={t("outbox.hint")}
-            count={unsentCount}
-            onPress={createOpener("Outbox")}
-          />
+          <OutboxRow onPress={createOpener("Outbox")} />
           <MenuRow
             icon={KeyRound}
             label={t("auth.changePassword")}

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { isImage } from "../../../../common/media";
 import { findPeople } from "../../../hooks/people/findPeople";
 import useColors from "../../../hooks/useColors";
+import useDirection from "../../../hooks/useDirection";
 import { loadImageUrl } from "../../../libs/news/imageUrl";
 import Field from "../../Field";
 import LoadingState from "../../LoadingState";
@@ -22,7 +23,8 @@ const WEB_VIEW_OPTIONS = {
 
 /** The editor as the trigger of an AttachButton: its toolbar calls `onPress` to pick pictures. */
 function EditorFrame({ editorRef, onPress, label: _label, isBusy: _isBusy, ...editorProps }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const direction = useDirection();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   return (
@@ -33,7 +35,7 @@ function EditorFrame({ editorRef, onPress, label: _label, isBusy: _isBusy, ...ed
           dom={WEB_VIEW_OPTIONS}
           colors={colors}
           contentCss={createRichTextCss(colors, fontScale)}
-          direction={i18n.dir()}
+          direction={direction}
           labels={{ ...t("news.richText", { returnObjects: true }), done: t("common.done") }}
           onAddImage={onPress}
           {...editorProps}

@@ -1,6 +1,6 @@
-import { useEffect } from "react";
 import { startOutbox } from "../libs/outbox";
 import { queryClient } from "../libs/queryClient";
+import { checkForRelease } from "../libs/releases";
 import { maintainSocket, socket } from "../libs/socket";
 import chats from "./chats/background";
 import documents from "./documents/background";
@@ -33,22 +33,22 @@ async function syncAreas() {
   }
 }
 
-/** Runs the socket, the outbox and the sync for as long as the user is signed in. */
-export default function useBackgroundWork() {
-  useEffect(() => {
-    const listeners = [
-      ["connect", syncAreas],
-      ["resync", syncAreas],
-      ["changed", invalidateChangedQueries],
-      ...AREAS.flatMap((area) => Object.entries(area.socketEvents ?? {})),
-    ];
-    for (const [name, listener] of listeners) socket.on(name, listener);
-    const stopSocket = maintainSocket();
-    const stopOutbox = startOutbox(Object.assign({}, ...AREAS.map((area) => area.writeHandlers)));
-    return () => {
-      stopOutbox();
-      stopSocket();
-      for (const [name, listener] of listeners) socket.off(name, listener);
-    };
-  }, []);
+/** Starts the socket, the outbox and the sync of a signed-in user. Returns a function that stops. */
+export default function startBackgroundWork() {
+  const listeners = [
+    // A release restarts the server, so it is always followed by a reconnect.
+    ["connect", checkForRelease],
+    ["connect", syncAreas],
+    ["resync", syncAreas],
+    ["changed", invalidateChangedQueries],
+    ...AREAS.flatMap((area) => Object.entries(area.socketEvents ?? {})),
+  ];
+  for (const [name, listener] of listeners) socket.on(name, listener);
+  const stopSocket = maintainSocket();
+  const stopOutbox = startOutbox(Object.assign({}, ...AREAS.map((area) => area.writeHandlers)));
+  return () => {
+    stopOutbox();
+    stopSocket();
+    for (const [name, listener] of listeners) socket.off(name, listener);
+  };
 }

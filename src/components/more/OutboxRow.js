@@ -1,0 +1,19 @@
+import Send from "lucide-react-native/icons/send";
+import { useTranslation } from "react-i18next";
+import { useUnsentWrites } from "../../hooks/outbox/useQueuedWrites";
+import MenuRow from "../MenuRow";
+
+/** A component of its own, so that a write on any screen does not render the whole menu. */
+export default function OutboxRow({ onPress }) {
+  const { t } = useTranslation();
+  const unsentCount = useUnsentWrites().length;
+  return (
+    <MenuRow
+      icon={Send}
+      label={t("outbox.title")}
+      hint={t("outbox.hint")}
+      count={unsentCount}
+      onPress={onPress}
+    />
+  );
+}

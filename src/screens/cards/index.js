@@ -1,3 +1,0 @@
-export { default as CardScreen } from "./CardScreen";
-export { default as CardsScreen } from "./CardsScreen";
-export { default as NewCardScreen } from "./NewCardScreen";

@@ -1,2 +1,0 @@
-export { default as PrivacyScreen } from "./PrivacyScreen";
-export { default as ReportScreen } from "./ReportScreen";
