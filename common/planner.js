@@ -2,7 +2,8 @@ import * as z from "zod/mini";
 import { defineErrors } from "./errors.js";
 import { replaceReservedCharacters } from "./fileNames.js";
 import { hasRole, personSchema } from "./people.js";
-import { DAY_MS, getDurationMs, normalizePeriod } from "./plannerPeriods.js";
+import { getDurationMs, normalizePeriod } from "./plannerPeriods.js";
+import { DAY_MS } from "./time.js";
 import {
   audienceSchema,
   createCheck,

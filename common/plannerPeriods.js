@@ -1,6 +1,7 @@
 // A period is a half-open `{ start, end }` of ISO timestamps.
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from "./time.js";
+
 const BUCKET_MS = 14 * DAY_MS;
 
 const toMs = (time) => new Date(time).getTime();

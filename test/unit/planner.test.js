@@ -1,12 +1,8 @@
 import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import * as fc from "fast-check";
-import {
-  DAY_MS,
-  getBucketPeriod,
-  hasOverlap,
-  listBucketIndexes,
-} from "../../common/plannerPeriods.js";
+import { getBucketPeriod, hasOverlap, listBucketIndexes } from "../../common/plannerPeriods.js";
+import { DAY_MS } from "../../common/time.js";
 import { layoutBars } from "../../src/helpers/planner/barLayout.js";
 import { layoutBlocks } from "../../src/helpers/planner/blockLayout.js";
 import { packBookings, unpackBookings } from "../../src/helpers/planner/bookingCache.js";

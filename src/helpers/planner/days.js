@@ -1,6 +1,6 @@
 // A day is a "YYYY-MM-DD" date in the device's time zone, so days compare as strings.
 import dayjs from "dayjs";
-import { DAY_MS } from "../../../common/plannerPeriods.js";
+import { DAY_MS } from "../../../common/time.js";
 
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_DAY = 24 * 60;

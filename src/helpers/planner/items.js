@@ -1,5 +1,6 @@
 // An item is an event or a booking, with its `type`, `firstDay`, `lastDay` and any queued `write`.
-import { DAY_MS, getDurationMs } from "../../../common/plannerPeriods.js";
+import { getDurationMs } from "../../../common/plannerPeriods.js";
+import { DAY_MS } from "../../../common/time.js";
 import { getDayRange } from "./days.js";
 
 /** The filters that are not a resource's id. */

@@ -1,4 +1,5 @@
-import { DAY_MS, getDurationMs } from "../../../common/plannerPeriods";
+import { getDurationMs } from "../../../common/plannerPeriods";
+import { DAY_MS } from "../../../common/time";
 import { i18n } from "../../libs/i18n";
 import { formatDate, formatNumber, formatPersonName, joinDetails } from "../format";
 import { getDayRange, toDay } from "./days";
