@@ -48,7 +48,7 @@ const AREAS = [
 ];
 
 export function createApp(services) {
-  const { database, logger, settings, mountWebApp } = services;
+  const { database, findSessionUser, logger, settings, mountWebApp } = services;
   const app = express();
   app.set("trust proxy", settings.trustProxy);
   app.set("etag", false);
@@ -66,7 +66,7 @@ export function createApp(services) {
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   registerPublicAuth(app, services);
 
-  app.use(createAuthenticator(database), createWriteLimiter());
+  app.use(createAuthenticator(findSessionUser), createWriteLimiter());
   for (const registerArea of AREAS) registerArea(app, services);
 
   app.use(() => {

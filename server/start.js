@@ -4,6 +4,7 @@ import http from "node:http";
 import https from "node:https";
 import { createApp } from "./app.js";
 import { authenticateToken } from "./auth/authentication.js";
+import { createSessionFinder } from "./auth/sessions.js";
 import { connectDatabase, migrateDatabase } from "./lib/database.js";
 import { StartupError } from "./lib/errors.js";
 import { createJobs } from "./lib/jobs.js";
@@ -52,14 +53,15 @@ export async function startServer(entryServices) {
   await mkdir(settings.mediaDirectory, { recursive: true });
 
   const database = connectDatabase(settings.databaseUrl, logger);
+  const findSessionUser = createSessionFinder(database);
   const jobs = createJobs(database, logger);
   const redis = settings.redisUrl && (await connectRedis(settings.redisUrl, logger));
   const realtime = createRealtime({
     redis,
-    authenticateToken: (token) => authenticateToken(database, token),
+    authenticateToken: (token) => authenticateToken(findSessionUser, token),
     logger,
   });
-  const services = { ...entryServices, database, jobs, realtime, redis };
+  const services = { ...entryServices, database, findSessionUser, jobs, realtime, redis };
   const app = createApp(services);
   const httpServer = await createHttpServer(settings.tls, app);
   realtime.io.attach(httpServer);

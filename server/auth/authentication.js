@@ -1,10 +1,10 @@
 import { parse as parseCookies } from "cookie";
 import { AUTH_ERRORS } from "../../common/auth.js";
 import { ApiError, ERRORS } from "../../common/errors.js";
-import { findSessionUser, SESSION_IDLE_DAYS } from "./sessions.js";
+import { DAY_MS } from "../../common/time.js";
+import { SESSION_IDLE_DAYS } from "./sessions.js";
 
 const COOKIE_NAME = "everyhand_session";
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PATHS_BEFORE_PASSWORD_CHANGE = new Set(["/auth/password", "/auth/session", "/auth/logout"]);
 
 function getCookieOptions(request) {
@@ -34,8 +34,12 @@ function readToken(request) {
   return acceptsCookie && cookie ? parseCookies(cookie)[COOKIE_NAME] : undefined;
 }
 
-export async function authenticateToken(database, token, { allowTemporaryPassword = false } = {}) {
-  const user = typeof token === "string" && (await findSessionUser(database, token));
+export async function authenticateToken(
+  findSessionUser,
+  token,
+  { allowTemporaryPassword = false } = {},
+) {
+  const user = typeof token === "string" && (await findSessionUser(token));
   if (!user) throw new ApiError(ERRORS.not_signed_in);
   if (user.mustChangePassword && !allowTemporaryPassword) {
     throw new ApiError(AUTH_ERRORS.password_change_required);
@@ -44,10 +48,10 @@ export async function authenticateToken(database, token, { allowTemporaryPasswor
 }
 
 /** Middleware that sets `request.token` and `request.user`, or answers 401 or 403. */
-export function createAuthenticator(database) {
+export function createAuthenticator(findSessionUser) {
   return async (request, response, next) => {
     request.token = readToken(request);
-    request.user = await authenticateToken(database, request.token, {
+    request.user = await authenticateToken(findSessionUser, request.token, {
       allowTemporaryPassword: PATHS_BEFORE_PASSWORD_CHANGE.has(request.path),
     });
     next();

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from "node:crypto";
+import DataLoader from "dataloader";
 import { IDLE_TIMEOUT_MINUTES } from "../../common/auth.js";
 
 export const SESSION_IDLE_DAYS = 90;
@@ -25,26 +26,46 @@ export async function createSession(
   return token;
 }
 
-/** Returns what routes get as `request.user`, or undefined when `token` has no live session. */
-export async function findSessionUser(database, token) {
-  const user = await database.queryRow(
-    `SELECT users.id, users.role, sessions.id AS session_id, sessions.keep_signed_in,
+/** Returns the user of each of `tokens`, or undefined for one that has no live session. */
+async function findSessionUsers(database, tokens) {
+  // The subquery hides the array's length. PostgreSQL would otherwise plan each call anew.
+  const rows = await database.queryRows(
+    `SELECT token.number, users.id, users.role, sessions.id AS session_id, sessions.keep_signed_in,
             users.password_expires_at IS NOT NULL AS must_change_password,
             ARRAY(SELECT group_id FROM group_members WHERE user_id = users.id) AS group_ids,
             coalesce(users.preferred_language, (SELECT default_language FROM companies)) AS language,
             sessions.last_used_at < now() - interval '1 minute' AS is_last_use_stale
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $1 AND users.deactivated_at IS NULL AND ${IS_LIVE}`,
-    [hashToken(token)],
+     FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY token (hash, number)
+     CROSS JOIN LATERAL (SELECT * FROM sessions WHERE token_hash = token.hash LIMIT 1) sessions
+     JOIN users ON users.id = sessions.user_id
+     WHERE users.deactivated_at IS NULL AND ${IS_LIVE}`,
+    [tokens.map(hashToken)],
   );
-  // Updating on every request would turn each read into a write.
-  if (user?.isLastUseStale) {
-    await database.queryRows(
-      `UPDATE sessions SET last_used_at = now() WHERE id = $1 AND ${IS_LIVE}`,
-      [user.sessionId],
-    );
-  }
-  return user;
+  const usersByNumber = new Map(rows.map(({ number, ...user }) => [number, user]));
+  return tokens.map((_, index) => usersByNumber.get(index + 1));
+}
+
+/**
+ * Returns `findSessionUser(token)`, which resolves to what routes get as `request.user`, or to
+ * undefined. The calls of one event loop iteration share a query; nothing is cached.
+ */
+export function createSessionFinder(database) {
+  const loader = new DataLoader((tokens) => findSessionUsers(database, tokens), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
+  return async function findSessionUser(token) {
+    const user = await loader.load(token);
+    // Updating on every request would turn each read into a write.
+    if (user?.isLastUseStale) {
+      await database.queryRows(
+        `UPDATE sessions SET last_used_at = now() WHERE id = $1 AND ${IS_LIVE}`,
+        [user.sessionId],
+      );
+    }
+    return user;
+  };
 }
 
 /** Lists the live sessions of the signed-in `user`: the current one, then newest first. */

@@ -100,3 +100,13 @@ test("a token lapses after 90 idle days", async () => {
   );
   assert.equal((await user.get("/me")).status, 401);
 });
+
+test("lookups that share a query each get the user of their own token", async () => {
+  const [first, second] = [await server.createUser(), await server.createUser()];
+  const tokens = ["unknown", second.token, first.token, "unknown", second.token];
+  const users = await Promise.all(tokens.map(server.services.findSessionUser));
+  assert.deepEqual(
+    users.map((user) => user?.id),
+    [undefined, second.id, first.id, undefined, second.id],
+  );
+});
