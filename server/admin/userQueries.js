@@ -53,7 +53,8 @@ export function listUsers(database, filter, page) {
 
 export async function countUsers(database, filter) {
   const text = `SELECT count(*) ${FROM_FILTERED_USERS}`;
-  return (await database.queryRow(text, toFilterValues(filter))).count;
+  // Unprepared, so that the planner drops the unused filters and can count from an index.
+  return (await database.queryRaw(text, toFilterValues(filter))).rows[0].count;
 }
 
 export async function listUserIds(database, filter, limit) {

@@ -1,6 +1,6 @@
 import { EXPORT_BATCH_SIZE, readBatches } from "../lib/downloads.js";
 import { formatAnswerCell, formatLocalTimeSql } from "../questions/answerExport.js";
-import { readResults } from "./results.js";
+import { readResults, selectTexts } from "./results.js";
 
 async function* generateResponseRows(database, survey) {
   const fetchBatch = (lastResponse) =>
@@ -22,21 +22,17 @@ async function* generateResponseRows(database, survey) {
   }
 }
 
-/** Shuffles the ids once and reads the texts by id, since `listTexts` sorts again for each page. */
 async function* generateTextRows(database, surveyId, question) {
-  const { ids } = await database.queryRow(
-    `SELECT ARRAY(SELECT id FROM survey_responses WHERE survey_id = $1 AND answers ? $2
-                  ORDER BY gen_random_uuid()) AS ids`,
-    [surveyId, question.id],
-  );
-  for (let offset = 0; offset < ids.length; offset += EXPORT_BATCH_SIZE) {
-    const rows = await database.queryRows(
-      `SELECT answers ->> $2 AS text
-       FROM unnest($1::uuid[]) WITH ORDINALITY listed (id, position)
-       JOIN survey_responses USING (id) ORDER BY listed.position`,
-      [ids.slice(offset, offset + EXPORT_BATCH_SIZE), question.id],
-    );
-    yield rows.map(({ text }) => [question.text, text, 1]);
+  const fetchBatch = (lastText) =>
+    selectTexts(database, {
+      surveyId,
+      questionId: question.id,
+      includesPeople: false,
+      afterId: lastText?.id,
+      limit: EXPORT_BATCH_SIZE,
+    });
+  for await (const texts of readBatches(fetchBatch)) {
+    yield texts.map(({ text }) => [question.text, text, 1]);
   }
 }
 

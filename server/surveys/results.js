@@ -17,22 +17,23 @@ export async function prepareResults(database, userId, surveyId) {
   return survey;
 }
 
-/**
- * Lists the answers to a text question in a stable, random order. An item's id hashes the random id
- * of its response with `questionId`, so neither id nor position links two answers of one person.
- */
-export async function listTexts(database, { survey, questionId, includesPeople, afterId, limit }) {
-  const items = await database.queryRows(
-    `SELECT item.id, item.text, person_json(person) AS person
-     FROM (SELECT md5(id::text || $2) COLLATE "C" AS id, answers ->> $2 AS text, user_id
-           FROM survey_responses
-           WHERE survey_id = $1 AND answers ? $2
-             AND ($3::text IS NULL OR md5(id::text || $2) COLLATE "C" > $3)
-           ORDER BY 1 LIMIT $4) item
-     LEFT JOIN users person ON $5 AND person.id = item.user_id
-     ORDER BY item.id`,
-    [survey.id, questionId, afterId, limit, includesPeople],
+/** Lists the answers to a text question in the stable, random order of survey_text_order. */
+export function selectTexts(database, { surveyId, questionId, includesPeople, afterId, limit }) {
+  return database.queryRows(
+    `SELECT text_id AS id, answers ->> $2 AS text, person_json(person) AS person
+     FROM (SELECT text_id, response_id FROM survey_text_order
+           WHERE survey_id = $1 AND question_id = $2 AND text_id > coalesce($3, '')
+           ORDER BY text_id LIMIT $4) page
+     JOIN survey_responses response ON response.id = response_id
+     LEFT JOIN users person ON $5 AND person.id = response.user_id
+     ORDER BY text_id`,
+    [surveyId, questionId, afterId, limit, includesPeople],
   );
+}
+
+/** The rows of `selectTexts`, each with its `language`. */
+export async function listTexts(database, { survey, ...options }) {
+  const items = await selectTexts(database, { surveyId: survey.id, ...options });
   // Detected from the text alone, because a stored language of the writer could identify them.
   return items.map((item) => ({ ...item, language: detectLanguage(item.text, survey.language) }));
 }
