@@ -1,5 +1,5 @@
 import { sanitizeRichText } from "../lib/richText.js";
-import { findTranslations, hashText, saveTranslations } from "./queries.js";
+import { findTranslations, hashText, reserveTranslations, saveTranslations } from "./queries.js";
 
 function hashSource(text, { format, sourceLanguage, mentionedNames }) {
   const namesInText = [...new Set(mentionedNames)].filter((name) => text.includes(`@${name}`));
@@ -20,11 +20,15 @@ export function createCachedTranslator(database, translator) {
     if (missingHashes.length === 0) return translationByHash;
 
     const sourceTexts = missingHashes.map((sourceHash) => sourceTextByHash.get(sourceHash));
+    const sources = missingHashes.map((sourceHash, index) => ({
+      sourceHash,
+      sourceText: sourceTexts[index],
+    }));
+    await reserveTranslations(database, sources, targetLanguage);
     const outputs = await translator.translateTexts(sanitizeTexts(sourceTexts, format), options);
     const translatedTexts = sanitizeTexts(outputs, format);
     const entries = missingHashes.map((sourceHash, index) => ({
       sourceHash,
-      sourceText: sourceTexts[index],
       text: translatedTexts[index],
     }));
     await saveTranslations(database, entries, targetLanguage);

@@ -14,18 +14,34 @@ export async function findTranslations(database, sourceHashes, targetLanguage) {
   return new Map(rows.map((row) => [row.sourceHash, row.text]));
 }
 
-/** Stores `entries`, each `{ sourceHash, sourceText, text }` with a distinct `sourceHash`. */
-export async function saveTranslations(database, entries, targetLanguage) {
+/**
+ * Inserts an empty, expired row for each of `entries`, a `{ sourceHash, sourceText }`. A text that is
+ * deleted while it is being translated takes this row with it, so its translation is never saved.
+ */
+export async function reserveTranslations(database, entries, targetLanguage) {
   await database.queryRows(
-    `INSERT INTO translations (source_hash, text_hash, text, target_language, expires_at)
-     SELECT entry.*, $4, now() + make_interval(days => $5)
-     FROM unnest($1::text[], $2::text[], $3::text[]) entry (source_hash, text_hash, text)
-     ORDER BY source_hash
-     ON CONFLICT (source_hash, target_language)
-       DO UPDATE SET text = excluded.text, expires_at = excluded.expires_at`,
+    `INSERT INTO translations (source_hash, text_hash, target_language, text, expires_at)
+     SELECT entry.*, $3, '', '-infinity' FROM unnest($1::text[], $2::text[]) entry (source_hash, text_hash)
+     ORDER BY source_hash ON CONFLICT DO NOTHING`,
     [
       entries.map((entry) => entry.sourceHash),
       entries.map((entry) => hashText(entry.sourceText)),
+      targetLanguage,
+    ],
+  );
+}
+
+/** Fills the reserved rows of `entries`, each `{ sourceHash, text }`. */
+export async function saveTranslations(database, entries, targetLanguage) {
+  // A locked row is being deleted, or filled by another request.
+  await database.queryRows(
+    `UPDATE translations SET text = entry.text, expires_at = now() + make_interval(days => $4)
+     FROM unnest($1::text[], $2::text[]) entry (source_hash, text)
+     JOIN (SELECT source_hash FROM translations WHERE source_hash = ANY($1) AND target_language = $3
+           FOR UPDATE SKIP LOCKED) reserved USING (source_hash)
+     WHERE translations.source_hash = entry.source_hash AND target_language = $3`,
+    [
+      entries.map((entry) => entry.sourceHash),
       entries.map((entry) => entry.text),
       targetLanguage,
       RETENTION_DAYS,

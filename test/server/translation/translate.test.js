@@ -134,7 +134,7 @@ test("a timeout answers 503 while the translation continues into the cache", asy
   assert.deepEqual(body, UNAVAILABLE_BODY);
   unblock();
   const row = await waitUntil(() =>
-    timeoutServer.database.queryRow("SELECT text FROM translations"),
+    timeoutServer.database.queryRow("SELECT text FROM translations WHERE expires_at > now()"),
   );
   assert.equal(row.text, "[en] Guten Morgen");
 });
@@ -216,3 +216,14 @@ for (const [description, texts] of [
     assert.equal((await user.post("/translate/batch", { ...OPTIONS, texts })).status, 400);
   });
 }
+
+test("a text that is deleted while it is being translated is not cached", async () => {
+  const text = createUniqueText();
+  const unblock = blockTranslator(translator);
+  const pendingResponse = requestTranslation(user, text);
+  await waitUntil(() => listCalls(text).length > 0);
+  await deleteTranslations(database, [text]);
+  unblock();
+  assert.equal((await pendingResponse).status, 200);
+  assert.equal(await countCachedRows(text), 0);
+});
