@@ -4,6 +4,8 @@ import { ApiError, ERRORS } from "../../common/errors.js";
 import { toApiError } from "./errors.js";
 
 const MAX_PACKET_BYTES = 256 * 1024;
+export const MAX_SIMULTANEOUS_REFETCHES = 100;
+const REFETCH_INTERVAL_MS = 2;
 const ACCESS_EVENT = "access.changed";
 const GROUP_ROOM_PREFIX = "group:";
 
@@ -87,9 +89,27 @@ export function createRealtime({ authenticateToken, logger, redis }) {
     if (rooms.length > 0) io.to(rooms).emit(event, payload);
   }
 
-  /** Makes the recipients' apps refetch the queries whose key starts with `queryKey`. */
+  /** This process's sockets in `groupIds`. A member of several groups can count more than once. */
+  function countGroupSockets(groupIds = []) {
+    const { adapter, sockets } = io.of("/");
+    const roomSizes = groupIds.map(
+      (groupId) => adapter.rooms.get(getGroupRoom(groupId))?.size ?? 0,
+    );
+    return Math.min(
+      sockets.size,
+      roomSizes.reduce((sum, size) => sum + size, 0),
+    );
+  }
+
+  /**
+   * Makes the recipients' apps refetch the queries whose key starts with `queryKey`. A large audience
+   * spreads its requests over `maxDelayMs`, so that they do not hold up everyone else's.
+   */
   function emitChange(recipients, queryKey) {
-    emit(recipients, "changed", { queryKey });
+    const socketCount = countGroupSockets(recipients.groupIds);
+    const maxDelayMs =
+      socketCount > MAX_SIMULTANEOUS_REFETCHES ? socketCount * REFETCH_INTERVAL_MS : undefined;
+    emit(recipients, "changed", { queryKey, maxDelayMs });
   }
 
   /** Applies a committed membership change of `groupId` to open sockets. */

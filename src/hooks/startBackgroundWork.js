@@ -1,5 +1,5 @@
+import { invalidateChangedQueries } from "../libs/invalidateChangedQueries";
 import { startOutbox } from "../libs/outbox";
-import { queryClient } from "../libs/queryClient";
 import { checkForRelease } from "../libs/releases";
 import { maintainSocket, socket } from "../libs/socket";
 import chats from "./chats/background";
@@ -18,11 +18,6 @@ import surveys from "./surveys/background";
  * - `sync()`: fills the offline copy after each connect.
  */
 const AREAS = [news, chats, notifications, planner, documents, surveys, forms, people];
-
-/** Refetches what `queryKey` prefixes, except queries that catch up through their area's `sync`. */
-function invalidateChangedQueries({ queryKey }) {
-  queryClient.invalidateQueries({ queryKey, predicate: (query) => !query.meta?.hasOwnCatchUp });
-}
 
 async function syncAreas() {
   // Events emitted while the socket was down are lost, so any cached query may be stale.

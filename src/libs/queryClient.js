@@ -1,5 +1,5 @@
 import { QueryClient } from "@tanstack/react-query";
-import { isRefusal } from "../api/errors";
+import { isRefusal } from "../api/errors.js";
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRIES = 2;

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
+import { MAX_SIMULTANEOUS_REFETCHES } from "../../../server/lib/realtime.js";
 import { listAllItems, listIds } from "../../support/apiReads.js";
 import { startTestServer } from "../../support/testServer.js";
 import { createChannel, createNewsFixture } from "./fixtures.js";
@@ -154,6 +155,18 @@ test("a new post costs each reader one event", async () => {
   server.services.realtime.emit({ userIds: [reader.id] }, "lastEvent", {});
   await waitForEvent("lastEvent");
   assert.deepEqual(getEvents("changed"), [{ queryKey: ["news", "feed"] }]);
+});
+
+test("a large audience is told to spread its refetches", async () => {
+  const { reader, createPost } = await createNewsFixture(server);
+  const clients = await Promise.all(
+    Array.from({ length: MAX_SIMULTANEOUS_REFETCHES + 1 }, () => reader.connectSocket()),
+  );
+  await createPost();
+  assert.deepEqual(await clients[0].waitForEvent("changed"), {
+    queryKey: ["news", "feed"],
+    maxDelayMs: 202,
+  });
 });
 
 test("a post's tag picker offers its audience, its editors and its author", async () => {
