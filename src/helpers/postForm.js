@@ -72,22 +72,24 @@ function listSubmittedFiles(storedPost, queuedWrites) {
   );
 }
 
+export function listLocalFiles(values) {
+  const bodyImages = values.bodyImages.filter((file) => values.bodyHtml.includes(file.id));
+  return [values.preview, ...values.attachments, ...bodyImages].filter((file) => file?.isLocal);
+}
+
 export function listFilesToUpload(values, storedPost, queuedWrites) {
   const submittedIds = listSubmittedFiles(storedPost, queuedWrites).map((file) => file.id);
-  const bodyImages = values.bodyImages.filter((file) => values.bodyHtml.includes(file.id));
-  return [values.preview, ...values.attachments, ...bodyImages].filter(
-    (file) => file?.isLocal && !submittedIds.includes(file.id),
-  );
+  return listLocalFiles(values).filter((file) => !submittedIds.includes(file.id));
 }
 
 /** `values` without the content of browser files, which JSON cannot hold. */
 export const serializePostValues = (values) => mapFiles(values, ({ blob: _blob, ...file }) => file);
 
-/** Reverses `serializePostValues`. A browser file that was never submitted is gone. */
-export function restorePostValues(values, storedPost, queuedWrites) {
-  const submittedFiles = listSubmittedFiles(storedPost, queuedWrites);
+/** Reverses `serializePostValues`. It drops a browser file whose content is nowhere. */
+export function restorePostValues(values, { storedPost, queuedWrites, backupFiles }) {
+  const availableFiles = [...listSubmittedFiles(storedPost, queuedWrites), ...backupFiles];
   return mapFiles(values, (file) => {
     if (!file.isLocal) return file;
-    return submittedFiles.find(({ id }) => id === file.id) ?? (file.uri ? file : null);
+    return availableFiles.find(({ id }) => id === file.id) ?? (file.uri ? file : null);
   });
 }

@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { createPng, createVideo } from "../server/media/fixtures.js";
 import { createNewsFixture } from "../server/news/fixtures.js";
 import { clickButton, expectText } from "../support/browser.js";
-import { chooseFiles } from "../support/browserFiles.js";
+import { chooseFiles, dropFiles } from "../support/browserFiles.js";
+import { waitForStoredFile } from "../support/browserStorage.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import {
   findBodyInput,
@@ -113,6 +114,16 @@ test("unsaved changes to a published post survive a reload without reaching read
   await page.reload();
   assert.equal(await findTitleInput(page).inputValue(), "Changed");
   assert.equal((await editor.get(path)).body.title, "Original");
+});
+
+test("an unsaved attachment of a published post survives a reload", async () => {
+  const { editor, page, path } = await openStoredPost();
+  await dropFiles(findTitleInput(page), [{ name: "rota.txt", content: "Early shift" }]);
+  await waitForStoredFile(page);
+  await page.reload();
+  await clickButton(page, "Save");
+  const file = await waitUntil(async () => (await editor.get(path)).body.attachments[0]);
+  assert.equal(String((await editor.get(`/media/${file.id}`)).body), "Early shift");
 });
 
 test("a post is scheduled in the device's time zone", async () => {

@@ -1,16 +1,26 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { createId } from "../../helpers/ids";
 import { EMPTY_POST_VALUES, restorePostValues, toPostValues } from "../../helpers/postForm";
-import { getDraft, saveDraft } from "../../libs/drafts";
+import { deletePostBackup, getPostBackup, loadBackupFiles } from "../../libs/news/postBackup";
 import { discardWrite } from "../../libs/outbox";
 import { usePost } from "./usePosts";
 import { getEditSessionId, usePostWrites } from "./usePostWrites";
 
-export const getDraftKey = (postId) => `post:${postId ?? "new"}`;
+/** The files of the post's backup, or undefined while they load. */
+function useBackupFiles(postId) {
+  const [result, setResult] = useState(null);
+  useEffect(() => {
+    loadBackupFiles(postId)
+      // Unreadable files must not keep the editor from opening with the text.
+      .catch(() => [])
+      .then((files) => setResult({ postId, files }));
+  }, [postId]);
+  return result && result.postId === postId ? result.files : undefined;
+}
 
 /** The session that the device's draft or the newest queued save continues, if there is either. */
 function findUnsentSession(postId, queuedWrites) {
-  const draft = getDraft(getDraftKey(postId));
+  const draft = getPostBackup(postId);
   if (draft) return { ...draft, hasUnsavedValues: true };
   const write = queuedWrites.filter(({ kind }) => kind === "postSave").at(-1);
   if (!write) return undefined;
@@ -40,6 +50,7 @@ function createSession(post, editSessionId) {
 export default function useEditSession(postId) {
   const query = usePost(postId);
   const queuedWrites = usePostWrites(postId);
+  const backupFiles = useBackupFiles(postId);
   const [session, setSession] = useState(null);
 
   function loadSession() {
@@ -47,7 +58,11 @@ export default function useEditSession(postId) {
     if (unsentSession) {
       return {
         ...unsentSession,
-        values: restorePostValues(unsentSession.values, query.data, queuedWrites),
+        values: restorePostValues(unsentSession.values, {
+          storedPost: query.data,
+          queuedWrites,
+          backupFiles,
+        }),
       };
     }
     if (postId && !query.data) return null;
@@ -55,7 +70,7 @@ export default function useEditSession(postId) {
   }
 
   const isCurrent = session !== null && (!postId || session.postId === postId);
-  if (!isCurrent && !query.isFetching) {
+  if (!isCurrent && !query.isFetching && backupFiles) {
     const loadedSession = loadSession();
     if (loadedSession) setSession(loadedSession);
   }
@@ -64,7 +79,7 @@ export default function useEditSession(postId) {
   async function restartSession() {
     await Promise.all(queuedWrites.map((write) => discardWrite(write.id)));
     await query.refetch();
-    await saveDraft(getDraftKey(postId), undefined);
+    await deletePostBackup(postId);
     setSession(null);
   }
 

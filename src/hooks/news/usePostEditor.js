@@ -1,30 +1,36 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { postFormSchema, toPostInput } from "../../helpers/postForm";
-import { saveDraft } from "../../libs/drafts";
+import { CLIENT_ERRORS } from "../../api/errors";
+import { listLocalFiles, postFormSchema, toPostInput } from "../../helpers/postForm";
+import { deletePostBackup, savePostBackup } from "../../libs/news/postBackup";
 import { showErrorToast, showWriteToast } from "../../libs/toast";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
-import { getDraftKey } from "./useEditSession";
 import usePostSaves from "./usePostSaves";
 
 const AUTOSAVE_DELAY_MS = 1500;
 
 const serializeInput = (values) => JSON.stringify(toPostInput(values));
 
-/** Keeps `createSnapshot()` on the device while `unsavedInput` is not null, in case the app ends. */
-function useDeviceBackup(unsavedInput, createSnapshot) {
-  const draftKey = getDraftKey(useRoute().params?.id);
-  const getSnapshot = useEffectEvent(createSnapshot);
+const showStorageError = () => showErrorToast(CLIENT_ERRORS.storage_full);
+
+/** Keeps `values` on the device while `unsavedInput` is not null, in case the app ends. */
+function useDeviceBackup(unsavedInput, values, createSnapshot) {
+  const postId = useRoute().params?.id;
+  const updateBackup = useEffectEvent(() =>
+    unsavedInput === null
+      ? deletePostBackup(postId)
+      : savePostBackup(postId, createSnapshot(values), listLocalFiles(values)),
+  );
   useEffect(() => {
-    saveDraft(draftKey, unsavedInput === null ? undefined : getSnapshot());
-  }, [draftKey, unsavedInput]);
+    updateBackup().catch(showStorageError);
+  }, [postId, unsavedInput]);
   useEffect(
     () => () => {
-      saveDraft(draftKey, undefined);
+      deletePostBackup(postId).catch(showStorageError);
     },
-    [draftKey],
+    [postId],
   );
 }
 
@@ -64,7 +70,7 @@ export default function usePostEditor(session, defaultChannelId) {
   const canAutosave =
     session.state === "draft" && !saves.hasConflict && postFormSchema.safeParse(values).success;
   const allowLeaving = useDiscardGuard(isDirty && !canAutosave);
-  useDeviceBackup(isDirty ? input : null, () => saves.createSnapshot(values));
+  useDeviceBackup(isDirty ? input : null, values, saves.createSnapshot);
   useAutosave(input, !canAutosave || saves.isSending, () => {
     if (!isDirty || !canAutosave || isSubmitted.current) return;
     saves.enqueueDraft(values).then(() => setSavedInput(input), showErrorToast);
