@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { clickButton, expectText } from "../support/browser.js";
+import { createNewsFixture } from "../server/news/fixtures.js";
+import { clickButton, expectText, signIn } from "../support/browser.js";
 import { startBrowserSuite } from "../support/browserSuite.js";
 import { CRASH_API_KEY, startCrashEndpoint } from "../support/crashEndpoint.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -68,4 +69,17 @@ test("a screen whose code could not be downloaded opens once the connection retu
   await page.context().setOffline(false);
   await clickButton(page, "Try again");
   await expectText(page, "Send code");
+});
+
+test("a write is sent although the first download of the outbox's code failed", async () => {
+  const { reader, createPost } = await createNewsFixture(server);
+  const post = await createPost();
+  const page = await openPage({ path: "sign-in" });
+  await expectText(page, "Username");
+  await page.route("**/lazyChunk-*.js", (route) => route.abort(), { times: 1 });
+  const failedDownload = page.waitForEvent("requestfailed");
+  await signIn(page, reader.username);
+  assert.match((await failedDownload).url(), /lazyChunk/);
+  await clickButton(page, "Like");
+  await waitUntil(async () => (await reader.get(`/news/${post.id}`)).body.isLiked);
 });
