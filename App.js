@@ -3,7 +3,6 @@ import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -13,7 +12,6 @@ import PlatformRoot from "./src/components/PlatformRoot";
 import RootBoundary from "./src/components/RootBoundary";
 import ToastHost from "./src/components/ToastHost";
 import { monitorConnection } from "./src/libs/connection";
-import { i18n } from "./src/libs/i18n";
 import { PushServiceContext } from "./src/libs/pushService";
 import { queryClient } from "./src/libs/queryClient";
 import { restoreSession } from "./src/libs/session";
@@ -42,21 +40,19 @@ export default function App({ pushService }) {
   return (
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
-        <I18nextProvider i18n={i18n}>
-          <SafeAreaProvider>
-            <PlatformRoot>
-              <StatusBar style="auto" />
-              <PushServiceContext value={pushService}>
-                <IdleSignOutArea>
-                  <RootBoundary onReset={clearLaunchUrl}>
-                    {canRenderText && <RootNavigator />}
-                  </RootBoundary>
-                </IdleSignOutArea>
-              </PushServiceContext>
-              <ToastHost />
-            </PlatformRoot>
-          </SafeAreaProvider>
-        </I18nextProvider>
+        <SafeAreaProvider>
+          <PlatformRoot>
+            <StatusBar style="auto" />
+            <PushServiceContext value={pushService}>
+              <IdleSignOutArea>
+                <RootBoundary onReset={clearLaunchUrl}>
+                  {canRenderText && <RootNavigator />}
+                </RootBoundary>
+              </IdleSignOutArea>
+            </PushServiceContext>
+            <ToastHost />
+          </PlatformRoot>
+        </SafeAreaProvider>
       </QueryClientProvider>
     </Provider>
   );

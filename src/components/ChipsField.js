@@ -1,8 +1,8 @@
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../hooks/useTranslation";
 import Button from "./Button";
 import Chip from "./Chip";
 import Field from "./Field";

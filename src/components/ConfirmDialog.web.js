@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../hooks/useTranslation";
 import { setConfirmationHandler } from "../libs/confirmation.web";
 import AppText from "./AppText";
 import Button from "./Button";

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useQueuedWrites } from "../hooks/outbox/useQueuedWrites";
 import useIsOnline from "../hooks/useIsOnline";
+import useTranslation from "../hooks/useTranslation";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../hooks/useTranslation";
 import DateInput from "./DateInput";
 import Field from "./Field";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useIsStackRoot from "../hooks/useIsStackRoot";
+import useTranslation from "../hooks/useTranslation";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import SearchButton from "./search/SearchButton";

@@ -1,6 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../hooks/useTranslation";
 import ActionSheet from "./ActionSheet";
 import IconButton from "./IconButton";
 

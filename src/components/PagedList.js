@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isAccessError } from "../api/errors";
 import useIsOnline from "../hooks/useIsOnline";
+import useTranslation from "../hooks/useTranslation";
 import { probeServer } from "../libs/connection";
 import AppText from "./AppText";
 import Button from "./Button";

@@ -1,7 +1,7 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../hooks/useTranslation";
 import IconButton from "./IconButton";
 import TextField from "./TextField";
 

@@ -1,10 +1,10 @@
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import useDirection from "../hooks/useDirection";
+import useTranslation from "../hooks/useTranslation";
 
 /** Sets the layout direction, and provides the gesture and keyboard handling that phones need. */
 export default function PlatformRoot({ children }) {
-  const direction = useDirection();
+  const { direction } = useTranslation();
   return (
     <GestureHandlerRootView style={{ flex: 1, direction }}>
       <KeyboardProvider>{children}</KeyboardProvider>

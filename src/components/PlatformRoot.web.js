@@ -1,14 +1,11 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import "../assets/theme/browser.css";
-import useDirection from "../hooks/useDirection";
+import useTranslation from "../hooks/useTranslation";
 import ConfirmDialog from "./ConfirmDialog.web";
 
 export default function PlatformRoot({ children }) {
-  const { i18n } = useTranslation();
-  const language = i18n.language ?? "en";
-  const direction = useDirection();
+  const { language, direction } = useTranslation();
 
   // Dialogs render outside this view, so the document needs the direction as well.
   useEffect(() => {

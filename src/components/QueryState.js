@@ -1,9 +1,9 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { useTranslation } from "react-i18next";
 import { isAccessError } from "../api/errors";
 import { describeError } from "../helpers/errorText";
+import useTranslation from "../hooks/useTranslation";
 import Button from "./Button";
 import EmptyState from "./EmptyState";
 import LoadingState from "./LoadingState";

@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { ErrorBoundary } from "react-error-boundary";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../hooks/useTranslation";
 import { reportCrash } from "../libs/crashReports/reporter";
 import Button from "./Button";
 import EmptyState from "./EmptyState";

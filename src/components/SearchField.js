@@ -1,7 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { MAX_SEARCH_LENGTH } from "../../common/validation";
+import useTranslation from "../hooks/useTranslation";
 import IconButton from "./IconButton";
 import TextField from "./TextField";
 

@@ -1,6 +1,6 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../hooks/useTranslation";
 import EmptyState from "./EmptyState";
 import PagedList from "./PagedList";
 import SearchField from "./SearchField";

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { joinClasses } from "../helpers/classNames";
+import useTranslation from "../hooks/useTranslation";
 import AppText from "./AppText";
 
 export default function SectionLabel({ className, children }) {
-  const { i18n } = useTranslation();
+  const { language } = useTranslation();
   // Phones ignore the interface language in textTransform, and would turn Turkish "i" into "I".
-  const isUppercase = i18n.language !== "tr";
+  const isUppercase = language !== "tr";
   return (
     <AppText
       role="heading"

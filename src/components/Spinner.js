@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import useColors from "../hooks/useColors";
+import useTranslation from "../hooks/useTranslation";
 
 export default function Spinner({ tone = "brand", size = "small" }) {
   const { t } = useTranslation();

@@ -2,7 +2,8 @@ import { createContext, useContext } from "react";
 import { TextInput, View } from "react-native";
 import { joinClasses } from "../helpers/classNames";
 import useColors from "../hooks/useColors";
-import useDirection from "../hooks/useDirection";
+import useTranslation from "../hooks/useTranslation";
+import { reportUserInput } from "../libs/userInput";
 import Field from "./Field";
 import Icon from "./Icon";
 
@@ -21,7 +22,7 @@ export default function TextField({
   className,
   ...inputProps
 }) {
-  const direction = useDirection();
+  const { direction } = useTranslation();
   const colors = useColors();
   const { Input } = useContext(TextInputContext);
   return (
@@ -30,6 +31,7 @@ export default function TextField({
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
+          onChange={reportUserInput}
           onChangeText={onChange}
           multiline={multiline}
           textAlignVertical={multiline ? "top" : "center"}

@@ -3,7 +3,7 @@ import { Platform, Text } from "react-native";
 import { splitLinks } from "../../common/links";
 import { splitMentions } from "../../common/mentions";
 import { getTextDirection } from "../../common/text";
-import useDirection from "../hooks/useDirection";
+import useTranslation from "../hooks/useTranslation";
 import { openLink } from "../libs/openLink";
 import AppText from "./AppText";
 
@@ -25,7 +25,7 @@ export default function UserText({
   hasLinks = true,
   ...props
 }) {
-  const interfaceDirection = useDirection();
+  const { direction: interfaceDirection } = useTranslation();
   const segments = useMemo(() => {
     const parts = hasLinks ? splitLinks(text) : [{ text }];
     return parts.flatMap((part) => (part.url ? part : splitMentions(part.text, mentions)));

@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
-import { getDirection, getLocale, i18n } from "../libs/i18n";
+import { getLocale, getTranslation, i18n } from "../libs/i18n";
+import { shiftDay, toDay } from "./planner/days";
 
 const DATE_FORMATS = {
   time: { timeStyle: "short" },
@@ -31,18 +32,17 @@ export function formatDate(value, formatName = "date") {
   return getFormatter(formatName, createFormatter).format(dayjs(value).toDate());
 }
 
-/** "Today", "Yesterday" or the date. */
-export function formatDay(value) {
-  const day = dayjs(value);
-  const now = dayjs();
-  if (day.isSame(now, "day")) return i18n.t("common.today");
-  if (day.isSame(now.subtract(1, "day"), "day")) return i18n.t("common.yesterday");
-  return formatDate(value, day.isSame(now, "year") ? "dayMonth" : "date");
+/** "Today", "Yesterday" or the date. `today` is from `useToday`, so the text changes at midnight. */
+export function formatDay(value, today) {
+  const day = toDay(value);
+  if (day === today) return i18n.t("common.today");
+  if (day === shiftDay(today, -1)) return i18n.t("common.yesterday");
+  return formatDate(value, dayjs(day).year() === dayjs(today).year() ? "dayMonth" : "date");
 }
 
-/** The time for a timestamp of today, and the day for any other. */
-export function formatTimestamp(value) {
-  return dayjs(value).isSame(dayjs(), "day") ? formatDate(value, "time") : formatDay(value);
+/** The time for a timestamp of `today`, and the day for any other. */
+export function formatTimestamp(value, today) {
+  return toDay(value) === today ? formatDate(value, "time") : formatDay(value, today);
 }
 
 export function formatNumber(value) {
@@ -60,7 +60,7 @@ export function formatPercent(fraction) {
  */
 export function joinDetails(...details) {
   const texts = details.filter(Boolean);
-  if (getDirection() === "ltr") return texts.join(" · ");
+  if (getTranslation().direction === "ltr") return texts.join(" · ");
   return RIGHT_TO_LEFT_MARK + texts.map((text) => ISOLATE_START + text + ISOLATE_END).join(" · ");
 }
 

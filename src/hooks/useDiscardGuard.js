@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { confirmAction } from "../libs/confirmation";
 import { blockReload } from "../libs/releases";
+import useTranslation from "./useTranslation";
 
 /**
  * Asks before the screen closes while `isDirty`; `question` overrides the wording. Call the returned

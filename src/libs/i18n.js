@@ -13,16 +13,19 @@ i18n.init({
   resources: {},
   fallbackLng: false,
   interpolation: { escapeValue: false },
-  react: { useSuspense: false },
 });
 
 let requestedTags;
-let direction = "ltr";
 
-// `i18n.dir` creates an Intl.Locale on each call, which is too slow for every text of a list.
-i18n.on("languageChanged", (language) => (direction = i18n.dir(language)));
-export const getDirection = () => direction;
+function createTranslation(language) {
+  // `i18n.dir` creates an Intl.Locale on each call, which is too slow for every text of a list.
+  return { t: i18n.getFixedT(language), language, direction: i18n.dir(language) };
+}
 
+let translation = createTranslation("en");
+i18n.on("languageChanged", (language) => (translation = createTranslation(language)));
+
+export const getTranslation = () => translation;
 export const getDeviceLanguages = () => getLocales().map((locale) => locale.languageTag);
 export const loadChosenLanguage = () => deviceStore.get(LANGUAGE_KEY);
 

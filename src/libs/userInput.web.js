@@ -25,4 +25,5 @@ export function watchUserInput(listener) {
   };
 }
 
+export function reportUserInput() {}
 export const USER_INPUT_HANDLERS = {};

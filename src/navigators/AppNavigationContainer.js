@@ -1,14 +1,14 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useMemo } from "react";
 import useColors from "../hooks/useColors";
-import useDirection from "../hooks/useDirection";
+import useTranslation from "../hooks/useTranslation";
 
 const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Everyhand` : "Everyhand"),
 };
 
 export default function AppNavigationContainer(props) {
-  const direction = useDirection();
+  const { direction } = useTranslation();
   const { background, surface } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card: surface } }),

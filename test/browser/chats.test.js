@@ -90,6 +90,7 @@ test("Arabic text runs right to left in the composer, the bubble and the list", 
   assert.deepEqual(await getDirections(findComposer(page)), ["rtl"]);
   await clickButton(page, "Send");
   await findMessageText(page, "sent").waitFor();
+  await findText(page, text).nth(1).waitFor();
   assert.deepEqual(await getDirections(findText(page, text)), ["rtl", "rtl"]);
 });
 
@@ -147,4 +148,15 @@ test("ending a long touch does not press the action under the finger", async () 
   await page.getByRole("checkbox", { name: "👍" }).tap();
   await page.getByRole("checkbox", { name: "👍 1" }).waitFor();
   assert.equal(await page.getByRole("button", { name: "Cancel" }).count(), 0);
+});
+
+test("an open chat's date changes from Today to Yesterday overnight", async () => {
+  const { sender, chat } = await createConversation(server);
+  await insertHistory(server, { chat, sender, count: 1 });
+  const page = await openPage({ user: sender, path: "../health" });
+  await page.clock.install();
+  await page.goto(`${server.url}/app/chats/${chat.id}`);
+  await expectText(page, "Today");
+  await page.clock.fastForward("24:00:00");
+  await expectText(page, "Yesterday");
 });

@@ -111,20 +111,24 @@ test("signing out the other devices leaves this phone in the list", async () => 
   expect(screen.getByText("Pixel 8")).toBeOnTheScreen();
 });
 
-test("a touch dismisses the idle warning of a shared device", async () => {
+test.each([
+  ["a touch", () => fireEvent(screen.getByLabelText("Back"), "touchStart")],
+  ["typing", () => fireEvent(screen.getByDisplayValue(""), "change")],
+])("%s dismisses the idle warning of a shared device", async (_name, sendInput) => {
   await renderApp();
   await fillField("Username", (await createUser()).username);
   await fillField("Password", TEST_PASSWORD);
   fireEvent.press(screen.getByText("Keep me signed in"));
   await pressButton("Sign in");
-  const moreTab = await screen.findByRole("tab", { name: /^More/ });
+  await pressButton("Search");
+  await screen.findByDisplayValue("");
 
   const getRealTime = Date.now;
   const clock = jest
     .spyOn(Date, "now")
     .mockImplementation(() => getRealTime() + IDLE_TIMEOUT_MS - WARNING_DURATION_MS);
   const warning = await screen.findByText(/^You will be signed out/);
-  fireEvent(moreTab, "touchStart");
+  sendInput();
   clock.mockRestore();
   expect(warning).not.toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import usePasswordReset from "../../hooks/admin/usePasswordReset";
 import useUserChanges from "../../hooks/admin/useUserChanges";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import Button from "../Button";

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { toggleValue } from "../../helpers/lists";
 import useUserChanges from "../../hooks/admin/useUserChanges";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import Sheet from "../Sheet";
 import UserPicker from "./UserPicker";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useUserCount } from "../../hooks/admin/useAdminQueries";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import Notice from "../Notice";
 import Panel from "../Panel";

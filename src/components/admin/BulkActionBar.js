@@ -1,9 +1,9 @@
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatRole, getLanguageOptions, getRoleOptions } from "../../helpers/adminText";
 import useUserChanges from "../../hooks/admin/useUserChanges";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Chip from "../Chip";
 import IconButton from "../IconButton";

@@ -1,10 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Printer from "lucide-react-native/icons/printer";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import { useLetterPrinting } from "../../hooks/admin/useWelcomeLetters";
+import useTranslation from "../../hooks/useTranslation";
 import { showToast } from "../../libs/toast";
 import AppText from "../AppText";
 import Button from "../Button";

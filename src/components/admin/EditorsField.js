@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { formatPersonName } from "../../helpers/format";
 import { toggleValue } from "../../helpers/lists";
+import useTranslation from "../../hooks/useTranslation";
 import ChipsField, { RemovableChip } from "../ChipsField";
 import UserPicker from "./UserPicker";
 

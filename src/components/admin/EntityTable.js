@@ -1,5 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import DataTable from "./DataTable";
 import TableToolbar from "./TableToolbar";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGroupForm } from "../../hooks/admin/useGroupEditing";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 import Sheet from "../Sheet";
 import FormActions from "./FormActions";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { formatGroupName } from "../../helpers/format";
 import { useGroups } from "../../hooks/people/useGroups";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import ChoiceRow from "../ChoiceRow";
 import SearchList from "../SearchList";
 import Sheet from "../Sheet";

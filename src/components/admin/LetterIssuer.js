@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/errorText";
 import { useLetterIssuing } from "../../hooks/admin/useWelcomeLetters";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";

@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import Printer from "lucide-react-native/icons/printer";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import usePasswordGuard from "../../hooks/admin/usePasswordGuard";
 import { useLetterPrinting } from "../../hooks/admin/useWelcomeLetters";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import Notice from "../Notice";
 

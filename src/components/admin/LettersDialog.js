@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import { confirmAction } from "../../libs/confirmation";
 import Dialog from "../Dialog";
 import LetterIssuer from "./LetterIssuer";

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PASSWORD_PROGRESS_EVENT } from "../../../common/admin";
 import usePasswordGuard from "../../hooks/admin/usePasswordGuard";
 import useSocketEvent from "../../hooks/useSocketEvent";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import ProgressBar from "../ProgressBar";
 

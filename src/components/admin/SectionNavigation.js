@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { ADMIN_OVERVIEW, ADMIN_SECTIONS } from "../../constants/adminSections";
 import { END_BORDER } from "../../constants/borders";
 import { joinClasses } from "../../helpers/classNames";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import Touchable from "../Touchable";

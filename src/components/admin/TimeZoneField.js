@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useTimeZones } from "../../hooks/admin/useAdminQueries";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import ChoiceRow from "../ChoiceRow";
 import Field from "../Field";
 import FieldButton from "../FieldButton";

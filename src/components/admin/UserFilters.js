@@ -1,7 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { USER_STATUS_FILTERS } from "../../../common/admin";
 import { ROLES } from "../../../common/people";
@@ -9,6 +8,7 @@ import { formatRole, formatUserStatus } from "../../helpers/adminText";
 import { formatGroupName } from "../../helpers/format";
 import useStaffDownloads from "../../hooks/admin/useStaffDownloads";
 import { useGroup } from "../../hooks/people/useGroups";
+import useTranslation from "../../hooks/useTranslation";
 import Chip from "../Chip";
 import OptionSheet from "../OptionSheet";
 import ChipBar from "./ChipBar";

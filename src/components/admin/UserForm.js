@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { getLanguageOptions, getRoleOptions } from "../../helpers/adminText";
 import useUserForm from "../../hooks/admin/useUserForm";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 import GroupsField from "../people/GroupsField";
 import SelectField from "../SelectField";

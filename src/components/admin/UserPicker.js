@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useUsers } from "../../hooks/admin/useAdminQueries";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import PersonRow from "../people/PersonRow";
 import SearchList from "../SearchList";
 

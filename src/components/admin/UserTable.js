@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import UserSearch from "lucide-react-native/icons/user-search";
-import { useTranslation } from "react-i18next";
 import { formatRole, formatUserStatus } from "../../helpers/adminText";
 import { useUserCount, useUsers } from "../../hooks/admin/useAdminQueries";
 import useUserSelection from "../../hooks/admin/useUserSelection";
 import useLayout from "../../hooks/useLayout";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import Avatar from "../Avatar";
 import EmptyState from "../EmptyState";
 import BulkActionBar from "./BulkActionBar";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { CODE_LENGTH } from "../../../common/authAccount";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 
 /** The field `code` of a form, for a mailed code. */

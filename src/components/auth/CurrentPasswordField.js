@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 import PasswordField from "../PasswordField";
 

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useEmailForm } from "../../hooks/auth/recoveryEmail";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import FormError from "../FormError";
 import FormField from "../FormField";

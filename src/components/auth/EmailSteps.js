@@ -1,7 +1,7 @@
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import IconTile from "../IconTile";
 import LabelWithHint from "../LabelWithHint";

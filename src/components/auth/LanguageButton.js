@@ -1,16 +1,16 @@
 import Globe from "lucide-react-native/icons/globe";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { LANGUAGE_OPTIONS } from "../../constants/languageOptions";
+import useTranslation from "../../hooks/useTranslation";
 import { chooseLanguage } from "../../libs/i18n";
 import { showErrorToast } from "../../libs/toast";
 import Chip from "../Chip";
 import OptionSheet from "../OptionSheet";
 
 export default function LanguageButton() {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { label } = LANGUAGE_OPTIONS.find((option) => option.value === i18n.language);
+  const { label } = LANGUAGE_OPTIONS.find((option) => option.value === language);
   return (
     <>
       <Chip
@@ -23,7 +23,7 @@ export default function LanguageButton() {
         <OptionSheet
           title={t("common.language")}
           options={LANGUAGE_OPTIONS}
-          value={i18n.language}
+          value={language}
           onChange={(language) => chooseLanguage(language).catch(showErrorToast)}
           onClose={() => setIsOpen(false)}
         />

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { MIN_PASSWORD_LENGTH } from "../../../common/auth";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 import PasswordField from "../PasswordField";
 

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import usePasswordForm from "../../hooks/auth/usePasswordForm";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import FormError from "../FormError";
 import CurrentPasswordField from "./CurrentPasswordField";

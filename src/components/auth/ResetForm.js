@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useResetForm } from "../../hooks/auth/passwordReset";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import FormError from "../FormError";

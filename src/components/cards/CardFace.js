@@ -1,7 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_ARTWORK } from "../../assets/theme/cardArtwork";
 import { formatPersonName, formatTimestamp } from "../../helpers/format";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import LabelWithHint from "../LabelWithHint";
@@ -11,6 +12,7 @@ import CardArtwork from "./CardArtwork";
 /** A card as its reader sees it. `endControl` stands beside the sender, `children` below the text. */
 export default function CardFace({ card, endControl, children }) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <View className="w-full max-w-lg self-center overflow-hidden rounded-3xl border border-border bg-surface">
       <CardArtwork design={card.design} />
@@ -30,7 +32,7 @@ export default function CardFace({ card, endControl, children }) {
           <LabelWithHint
             variant="label"
             label={formatPersonName(card.sender)}
-            hint={card.createdAt && formatTimestamp(card.createdAt)}
+            hint={card.createdAt && formatTimestamp(card.createdAt, today)}
           />
           {endControl}
         </View>

@@ -1,7 +1,7 @@
 import Lock from "lucide-react-native/icons/lock";
-import { useTranslation } from "react-i18next";
 import { useCardWrite } from "../../hooks/cards/useCards";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import useTranslation from "../../hooks/useTranslation";
 import WriteStatus from "../outbox/WriteStatus";
 import StatusPill from "../StatusPill";
 import TranslateButton from "../translation/TranslateButton";

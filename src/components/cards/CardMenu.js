@@ -1,9 +1,9 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { createDeleteWrite, createHideWrite } from "../../hooks/cards/cardWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useReportAction from "../../hooks/trust/useReportAction";
+import useTranslation from "../../hooks/useTranslation";
 import { submitAction } from "../../libs/outbox/submitAction";
 import MenuButton from "../MenuButton";
 

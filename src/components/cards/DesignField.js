@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_DESIGNS } from "../../../common/cards";
 import { CARD_ARTWORK } from "../../assets/theme/cardArtwork";
 import { joinClasses } from "../../helpers/classNames";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Field from "../Field";
 import Touchable from "../Touchable";

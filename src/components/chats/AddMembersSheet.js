@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/errorText";
 import { toggleValue } from "../../helpers/lists";
 import { addMembers } from "../../hooks/chats/chatWrites";
 import { useMembers } from "../../hooks/chats/useChat";
+import useTranslation from "../../hooks/useTranslation";
 import { showWriteToast } from "../../libs/toast";
 import Button from "../Button";
 import Notice from "../Notice";

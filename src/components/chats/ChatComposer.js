@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, View } from "react-native";
 import { MAX_MESSAGE_LENGTH } from "../../../common/chats";
 import useChatDraft from "../../hooks/chats/useChatDraft";
 import { useTypingReporter } from "../../hooks/chats/useTyping";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
 import AttachButton from "../media/AttachButton";

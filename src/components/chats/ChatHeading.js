@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatChatTitle } from "../../helpers/chats/chatText";
 import { formatPersonName } from "../../helpers/format";
 import { useChat } from "../../hooks/chats/useChat";
 import { useTypingPerson } from "../../hooks/chats/useTyping";
 import usePerson from "../../hooks/people/usePerson";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Touchable from "../Touchable";
 import ChatAvatar from "./ChatAvatar";

@@ -1,6 +1,5 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useCallback, useImperativeHandle, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { buildMessageRows, findTargetIndex } from "../../helpers/chats/messageRows";
 import { isMessageWrite } from "../../helpers/chats/messageWrite";
@@ -8,6 +7,7 @@ import useReadMarker from "../../hooks/chats/useReadMarker";
 import useTimeline from "../../hooks/chats/useTimeline";
 import { useQueuedWrites } from "../../hooks/outbox/useQueuedWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import QueryState from "../QueryState";
 import MessageList from "./MessageList";

@@ -1,12 +1,13 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatChatTitle, formatMessagePreview } from "../../helpers/chats/chatText";
 import { getQueuedMessage } from "../../helpers/chats/messageRows";
 import { joinClasses } from "../../helpers/classNames";
 import { formatPersonName, formatTimestamp } from "../../helpers/format";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import CountBadge from "../CountBadge";
 import Icon from "../Icon";
@@ -44,6 +45,7 @@ function LastMessage({ chat }) {
 
 function ChatRow({ chat, isSelected, onSelect }) {
   const { t } = useTranslation();
+  const today = useToday();
   const unsentState = chat.unsentWrite?.state;
   return (
     <Touchable
@@ -61,7 +63,7 @@ function ChatRow({ chat, isSelected, onSelect }) {
             {formatChatTitle(chat)}
           </AppText>
           <AppText variant="caption" tone="muted">
-            {formatTimestamp(chat.unsentWrite?.queuedAt ?? chat.activeAt)}
+            {formatTimestamp(chat.unsentWrite?.queuedAt ?? chat.activeAt, today)}
           </AppText>
         </View>
         <View className="min-h-5 flex-row items-center gap-2">

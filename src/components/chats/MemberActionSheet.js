@@ -3,8 +3,8 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Shield from "lucide-react-native/icons/shield";
 import User from "lucide-react-native/icons/user";
 import UserMinus from "lucide-react-native/icons/user-minus";
-import { useTranslation } from "react-i18next";
 import { removeMember, reportGroupChange, setMemberAdmin } from "../../hooks/chats/chatWrites";
+import useTranslation from "../../hooks/useTranslation";
 import { confirmAction } from "../../libs/confirmation";
 import ActionSheet from "../ActionSheet";
 

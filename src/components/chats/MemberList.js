@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { useMembers } from "../../hooks/chats/useChat";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import PagedList from "../PagedList";
 import PersonRow from "../people/PersonRow";
 import SectionLabel from "../SectionLabel";

@@ -5,7 +5,6 @@ import Languages from "lucide-react-native/icons/languages";
 import Pencil from "lucide-react-native/icons/pencil";
 import Reply from "lucide-react-native/icons/reply";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { REACTIONS } from "../../../common/chats";
 import { joinClasses } from "../../helpers/classNames";
@@ -14,6 +13,7 @@ import { toggleReaction, withdrawMessage } from "../../hooks/chats/messageWrites
 import useMessageTranslation from "../../hooks/chats/useMessageTranslation";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useReportAction from "../../hooks/trust/useReportAction";
+import useTranslation from "../../hooks/useTranslation";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast, showToast } from "../../libs/toast";
 import ActionSheet from "../ActionSheet";

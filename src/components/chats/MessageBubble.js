@@ -1,9 +1,9 @@
 import Ban from "lucide-react-native/icons/ban";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { formatDate, formatPersonName } from "../../helpers/format";
 import useMessageTranslation from "../../hooks/chats/useMessageTranslation";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import AttachmentList from "../media/AttachmentList";

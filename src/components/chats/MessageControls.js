@@ -2,14 +2,14 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import useDirection from "../../hooks/useDirection";
+import useTranslation from "../../hooks/useTranslation";
 
 const ACTIVATION_DISTANCE = 16;
 const REPLY_DISTANCE = 56;
 
 /** The line that holds a bubble: swiping it replies, and a long press opens the actions. */
 export default function MessageControls({ isOwn, isEnabled, onOpenActions, onReply, children }) {
-  const direction = useDirection();
+  const { direction } = useTranslation();
   const directionSign = direction === "rtl" ? -1 : 1;
   const distance = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({

@@ -1,10 +1,10 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Reply from "lucide-react-native/icons/reply";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 
 const LONG_PRESS_MS = 400;

@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import ChevronsDown from "lucide-react-native/icons/chevrons-down";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useEndTracking, { FOLLOW_THRESHOLD } from "../../hooks/chats/useEndTracking";
 import useIsOnline from "../../hooks/useIsOnline";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import CountBadge from "../CountBadge";

@@ -1,8 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { formatDay } from "../../helpers/format";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import WriteStatus from "../outbox/WriteStatus";
@@ -11,10 +12,11 @@ import MessageControls from "./MessageControls";
 import ReactionList from "./ReactionList";
 
 function DatePill({ timestamp }) {
+  const today = useToday();
   return (
     <View className="mb-1 mt-3 self-center rounded-full border border-border bg-surface px-3 py-1.5">
       <AppText variant="tag" tone="muted">
-        {formatDay(timestamp)}
+        {formatDay(timestamp, today)}
       </AppText>
     </View>
   );

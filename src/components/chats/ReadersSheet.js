@@ -1,6 +1,6 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useTranslation } from "react-i18next";
 import { useReaders } from "../../hooks/chats/useChat";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import EmptyState from "../EmptyState";
 import PagedList from "../PagedList";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { chatChangesSchema } from "../../../common/chats";
 import { renameGroup } from "../../hooks/chats/chatWrites";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import useTranslation from "../../hooks/useTranslation";
 import { showWriteToast } from "../../libs/toast";
 import Button from "../Button";
 import FormError from "../FormError";

@@ -1,10 +1,10 @@
 import Folder from "lucide-react-native/icons/folder";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { describeRetention, getTitledFile } from "../../helpers/documents";
 import { formatFileSize } from "../../helpers/media";
 import { purgeDocument, restoreDocument, restoreFolder } from "../../hooks/documents/actions";
+import useTranslation from "../../hooks/useTranslation";
 import IconTile from "../IconTile";
 import FileRow from "./FileRow";
 import ItemRow from "./ItemRow";

@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useOpenFolder from "../../hooks/documents/useOpenFolder";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import Touchable from "../Touchable";

@@ -1,15 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { getTitledFile } from "../../helpers/documents";
 import { formatDay } from "../../helpers/format";
 import { formatFileSize } from "../../helpers/media";
 import { useDocumentActions } from "../../hooks/documents/useMenuActions";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import FileRow from "./FileRow";
 
 /** `folderName` is shown where the list mixes documents of several folders. */
 function DocumentRow({ document, folderName }) {
   const { t } = useTranslation();
+  const today = useToday();
   const navigation = useNavigation();
   return (
     <FileRow
@@ -18,7 +20,7 @@ function DocumentRow({ document, folderName }) {
       title={document.title}
       details={[
         folderName,
-        formatDay(document.updatedAt),
+        formatDay(document.updatedAt, today),
         formatFileSize(document.file.sizeBytes),
         document.version > 1 && t("documents.version", { number: document.version }),
       ]}

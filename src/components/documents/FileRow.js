@@ -1,8 +1,8 @@
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useDownload from "../../hooks/media/useDownload";
+import useTranslation from "../../hooks/useTranslation";
 import FileIcon from "../media/FileIcon";
 import { hasPreview } from "../media/FilePreview";
 import FileViewer from "../media/FileViewer";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
-import { useTranslation } from "react-i18next";
 import { useFolderActions } from "../../hooks/documents/useMenuActions";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 import MenuButton from "../MenuButton";
 

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinDetails } from "../../helpers/format";
 import { useItemWrites } from "../../hooks/documents/writes";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import LabelWithHint from "../LabelWithHint";
 import MenuButton from "../MenuButton";

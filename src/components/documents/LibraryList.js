@@ -1,8 +1,8 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useTranslation } from "react-i18next";
 import useLibraryRows from "../../hooks/documents/useLibraryRows";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
 import PagedList from "../PagedList";

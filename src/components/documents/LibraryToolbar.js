@@ -1,8 +1,8 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DOCUMENT_KINDS } from "../../../common/documents";
+import useTranslation from "../../hooks/useTranslation";
 import FilterChips from "../FilterChips";
 import IconButton from "../IconButton";
 import OptionSheet from "../OptionSheet";

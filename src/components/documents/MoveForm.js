@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/errorText";
 import useFolderTree from "../../hooks/documents/useFolderTree";
+import useTranslation from "../../hooks/useTranslation";
 import { showWriteToast } from "../../libs/toast";
 import ActionBar from "../ActionBar";
 import AppText from "../AppText";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { END_BORDER } from "../../constants/borders";
 import useOpenFolder from "../../hooks/documents/useOpenFolder";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import FolderTree, { TreeRow } from "./FolderTree";
 
 /** The folder tree beside the list on wide screens. */

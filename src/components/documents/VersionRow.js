@@ -1,10 +1,10 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { formatDate, formatPersonName } from "../../helpers/format";
 import { formatFileSize } from "../../helpers/media";
 import { deleteVersion, restoreVersion } from "../../hooks/documents/actions";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import FileRow from "./FileRow";
 
 export default function VersionRow({ document, version }) {

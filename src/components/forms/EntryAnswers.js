@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getQuestionTexts, isEmptyAnswer } from "../../../common/questions";
 import { formatAnswer } from "../../helpers/answerText";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import AttachmentList from "../media/AttachmentList";
 import IntroPanel from "../questions/IntroPanel";

@@ -1,9 +1,9 @@
 import Lock from "lucide-react-native/icons/lock";
-import { useTranslation } from "react-i18next";
 import { getFormTexts } from "../../../common/forms";
 import { formatPersonName } from "../../helpers/format";
 import useEntryForm from "../../hooks/forms/useEntryForm";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";

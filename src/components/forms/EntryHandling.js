@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
-import { useTranslation } from "react-i18next";
 import useEntryHandling from "../../hooks/forms/useEntryHandling";
 import useQueuedEntryChange from "../../hooks/forms/useQueuedEntryChange";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import FormError from "../FormError";

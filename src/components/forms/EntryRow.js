@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { formatAnswerLines } from "../../helpers/answerText";
 import { formatPersonName, formatTimestamp, joinDetails } from "../../helpers/format";
 import useQueuedEntryChange from "../../hooks/forms/useQueuedEntryChange";
+import { useToday } from "../../hooks/useCurrentTime";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import IconTile from "../IconTile";
@@ -15,6 +16,7 @@ import EntryStatePill from "./EntryStatePill";
 
 /** An entry under its form's title or, with `showsSender`, under its sender's name. */
 export default function EntryRow({ entry, showsSender }) {
+  const today = useToday();
   const navigation = useNavigation();
   const queuedChange = useQueuedEntryChange(entry.id);
   const summary = joinDetails(...formatAnswerLines(entry.fields, entry.answers));
@@ -32,7 +34,7 @@ export default function EntryRow({ entry, showsSender }) {
             numberOfLines={1}
           />
           <AppText variant="caption" tone="muted">
-            {formatTimestamp(entry.createdAt)}
+            {formatTimestamp(entry.createdAt, today)}
           </AppText>
         </View>
         {Boolean(summary) && <AppText numberOfLines={2}>{summary}</AppText>}

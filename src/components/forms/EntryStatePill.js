@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import Send from "lucide-react-native/icons/send";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import StatusPill from "../StatusPill";
 
 export default function EntryStatePill({ state }) {

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { FORM_QUESTION_KINDS } from "../../../common/questions";
 import useFormEditor from "../../hooks/forms/useFormEditor";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Inbox from "lucide-react-native/icons/inbox";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FORM_CHANGE_KIND } from "../../hooks/forms/formWrites";
 import { useOwnedForms } from "../../hooks/forms/useEntries";
 import { useForms } from "../../hooks/forms/useForms";
 import useUnhandledEntryCount from "../../hooks/forms/useUnhandledEntryCount";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
 import MenuRow from "../MenuRow";

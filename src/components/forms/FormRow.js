@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import Icon from "../Icon";
 import IconTile from "../IconTile";
 import LabelWithHint from "../LabelWithHint";

@@ -1,8 +1,8 @@
 import Send from "lucide-react-native/icons/send";
-import { useTranslation } from "react-i18next";
 import { ENTRY_KIND } from "../../hooks/forms/formWrites";
 import { useEntries } from "../../hooks/forms/useEntries";
 import { useQueuedWrites } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import QueuedWriteList from "../outbox/QueuedWriteList";
 import PagedList from "../PagedList";

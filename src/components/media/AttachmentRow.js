@@ -1,8 +1,8 @@
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { formatFileSize } from "../../helpers/media";
 import useDownload from "../../hooks/media/useDownload";
+import useTranslation from "../../hooks/useTranslation";
 import Icon from "../Icon";
 import Touchable from "../Touchable";
 import FileIcon from "./FileIcon";

@@ -1,7 +1,7 @@
 import Download from "lucide-react-native/icons/download";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useDownload from "../../hooks/media/useDownload";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import IconButton from "../IconButton";
 import Spinner from "../Spinner";

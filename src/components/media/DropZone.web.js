@@ -1,9 +1,9 @@
 import Upload from "lucide-react-native/icons/upload";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useFileDrop from "../../hooks/media/useFileDrop.web";
 import useFilePreparation from "../../hooks/media/useFilePreparation";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import PreparationSheet from "./PreparationSheet";

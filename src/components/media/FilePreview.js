@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { getMediaKind } from "../../../common/media";
 import { useLocalCopy, useTextPreview } from "../../hooks/media/useMediaContent";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Notice from "../Notice";
 import Panel from "../Panel";

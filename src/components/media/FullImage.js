@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useIsOnline from "../../hooks/useIsOnline";
+import useTranslation from "../../hooks/useTranslation";
 import Notice from "../Notice";
 import Spinner from "../Spinner";
 import MediaImage from "./MediaImage";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import ImageViewing from "react-native-image-viewing";
 import { describeError } from "../../helpers/errorText";
 import { useLocalImageCopies } from "../../hooks/media/useMediaContent";
-import useDirection from "../../hooks/useDirection";
+import useTranslation from "../../hooks/useTranslation";
 import Notice from "../Notice";
 import ToastHost from "../ToastHost";
 import ViewerHeader from "./ViewerHeader";
@@ -15,7 +15,7 @@ const HeaderContext = createContext(null);
 const HOST_STYLE = { position: "absolute", direction: "ltr" };
 
 function GalleryHeader() {
-  const direction = useDirection();
+  const { direction } = useTranslation();
   const { error, ...headerProps } = use(HeaderContext);
   return (
     <>

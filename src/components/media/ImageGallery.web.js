@@ -1,10 +1,9 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getViewerSize } from "../../helpers/media";
-import useDirection from "../../hooks/useDirection";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 import FullImage from "./FullImage";
 import ViewerModal from "./ViewerModal";
@@ -14,8 +13,7 @@ const STEPS_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** Pages through `files` by buttons or the arrow keys. */
 export default function ImageGallery({ files, index, subtitle, onIndexChange, onClose }) {
-  const { t } = useTranslation();
-  const direction = useDirection();
+  const { t, direction } = useTranslation();
   const file = files[index];
   const moveIndex = (step) => onIndexChange((index + step + files.length) % files.length);
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getFrameAspectRatio } from "../../helpers/media";
+import useTranslation from "../../hooks/useTranslation";
 import Touchable from "../Touchable";
 import ImageViewer from "./ImageViewer";
 import MediaImage from "./MediaImage";

@@ -1,8 +1,8 @@
 import X from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getMediaKind } from "../../../common/media";
 import { useUploadProgress } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 import FileIcon from "./FileIcon";
 import FileSummary from "./FileSummary";

@@ -1,5 +1,5 @@
 import FileText from "lucide-react-native/icons/file-text";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import DownloadButton from "./DownloadButton";
 

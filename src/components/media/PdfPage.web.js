@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import { renderPdfPage } from "../../libs/media/pdfDocument.web";
 import { FILL_STYLE } from "./styles";
 

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/errorText";
+import useTranslation from "../../hooks/useTranslation";
 import ActionSheet from "../ActionSheet";
 import AppText from "../AppText";
 import Button from "../Button";

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { formatVideoDuration, getFrameAspectRatio } from "../../helpers/media";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import Touchable from "../Touchable";

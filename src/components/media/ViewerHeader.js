@@ -1,8 +1,8 @@
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
 import DownloadButton from "./DownloadButton";

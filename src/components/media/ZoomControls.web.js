@@ -1,7 +1,7 @@
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 
 const ZOOM_LEVELS = [1, 1.5, 2, 3];

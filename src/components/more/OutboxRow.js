@@ -1,6 +1,6 @@
 import Send from "lucide-react-native/icons/send";
-import { useTranslation } from "react-i18next";
 import { useUnsentWrites } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 import MenuRow from "../MenuRow";
 
 /** A component of its own, so that a write on any screen does not render the whole menu. */

@@ -1,9 +1,9 @@
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import { useAcknowledgements } from "../../hooks/news/useReach";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import FilterChips from "../FilterChips";
 import PagedList from "../PagedList";

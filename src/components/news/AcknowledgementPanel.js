@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAcknowledgement } from "../../hooks/news/useReadReceipts";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import Notice from "../Notice";

@@ -1,9 +1,9 @@
 import X from "lucide-react-native/icons/x";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MAX_COMMENT_LENGTH } from "../../../common/newsInput";
 import { saveComment } from "../../hooks/news/useComments";
 import useDraft from "../../hooks/useDraft";
+import useTranslation from "../../hooks/useTranslation";
 import { discardWrite } from "../../libs/outbox";
 import { showErrorToast } from "../../libs/toast";
 import AppText from "../AppText";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useComments } from "../../hooks/news/useComments";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import QueryState from "../QueryState";

@@ -1,6 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { formatPersonName, formatTimestamp } from "../../helpers/format";
@@ -8,6 +7,8 @@ import { deleteComment } from "../../hooks/news/useComments";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
 import useReportAction from "../../hooks/trust/useReportAction";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import { confirmAction } from "../../libs/confirmation";
 import { showErrorToast } from "../../libs/toast";
 import AppText from "../AppText";
@@ -59,9 +60,10 @@ function CommentMenu({ post, comment, onEdit }) {
 /** `onEdit` is undefined while the post takes no comments. */
 export default function CommentRow({ ref, post, comment, isHighlighted, onEdit }) {
   const { t } = useTranslation();
+  const today = useToday();
   const { author, text, mentions, language, write } = comment;
   const translation = useTranslatedContent({ language, texts: [text], mentions });
-  const time = formatTimestamp(comment.createdAt);
+  const time = formatTimestamp(comment.createdAt, today);
   return (
     <View ref={ref} collapsable={false} className="flex-row items-start gap-2">
       <Avatar person={author} size={32} />

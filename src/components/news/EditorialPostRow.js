@@ -3,6 +3,7 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import { View } from "react-native";
 import { formatDate, formatTimestamp, joinDetails } from "../../helpers/format";
 import { usePostWrites } from "../../hooks/news/usePostWrites";
+import { useToday } from "../../hooks/useCurrentTime";
 import Icon from "../Icon";
 import LabelWithHint from "../LabelWithHint";
 import MediaImage from "../media/MediaImage";
@@ -11,12 +12,15 @@ import Touchable from "../Touchable";
 import PostMenu from "./PostMenu";
 
 export default function EditorialPostRow({ post }) {
+  const today = useToday();
   const navigation = useNavigation();
   const write = usePostWrites(post.id).find(({ state }) => state !== "sent");
   const isDraft = post.state === "draft";
   const timestamp = isDraft ? post.updatedAt : (post.publishAt ?? post.updatedAt);
   const time =
-    post.state === "scheduled" ? formatDate(timestamp, "dateTime") : formatTimestamp(timestamp);
+    post.state === "scheduled"
+      ? formatDate(timestamp, "dateTime")
+      : formatTimestamp(timestamp, today);
   return (
     <View className="mx-4 mt-2 rounded-2xl bg-surface">
       <View className="flex-row items-center pe-1">

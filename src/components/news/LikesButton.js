@@ -1,7 +1,7 @@
 import Heart from "lucide-react-native/icons/heart";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { usePostLikes } from "../../hooks/news/usePosts";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
 import PagedList from "../PagedList";

@@ -1,8 +1,8 @@
 import Heart from "lucide-react-native/icons/heart";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useLike from "../../hooks/news/useLike";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import Touchable from "../Touchable";

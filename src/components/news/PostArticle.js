@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { extractImageIds } from "../../../common/richText";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import useTranslation from "../../hooks/useTranslation";
 import AttachmentList from "../media/AttachmentList";
 import ImageViewer from "../media/ImageViewer";
 import VideoPlayer from "../media/VideoPlayer";

@@ -1,7 +1,7 @@
 import BookOpenCheck from "lucide-react-native/icons/book-open-check";
 import Pin from "lucide-react-native/icons/pin";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import StatusPill from "../StatusPill";
 
 /** Says why a post stands at the top of the feed. */

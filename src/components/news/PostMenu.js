@@ -6,9 +6,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { getDefaultPinEnd } from "../../helpers/postForm";
 import { createPostWrite, getEditSessionId, usePostWrites } from "../../hooks/news/usePostWrites";
+import useTranslation from "../../hooks/useTranslation";
 import { submitAction } from "../../libs/outbox/submitAction";
 import MenuButton from "../MenuButton";
 

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { formatDate } from "../../helpers/format";
 import { usePostWrites } from "../../hooks/news/usePostWrites";
+import useTranslation from "../../hooks/useTranslation";
 import Notice from "../Notice";
 import WriteStatus from "../outbox/WriteStatus";
 

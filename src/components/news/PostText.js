@@ -1,10 +1,10 @@
 import { getTextDirection } from "../../../common/text";
-import useDirection from "../../hooks/useDirection";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 
 /** A title or teaser in its own direction. It has no links, because it stands inside one. */
 export default function PostText({ text, ...props }) {
-  const interfaceDirection = useDirection();
+  const { direction: interfaceDirection } = useTranslation();
   const direction = getTextDirection(text) ?? interfaceDirection;
   return (
     <AppText

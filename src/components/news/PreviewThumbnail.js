@@ -1,6 +1,6 @@
 import Play from "lucide-react-native/icons/play";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import MediaImage from "../media/MediaImage";
 import Icon from "../Icon";
 

@@ -1,9 +1,9 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import { sendReminder } from "../../hooks/news/useReach";
+import useTranslation from "../../hooks/useTranslation";
 import { reportSubmission } from "../../libs/outbox/submitAction";
 import AppText from "../AppText";
 import Button from "../Button";

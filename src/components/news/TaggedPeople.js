@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import AtSign from "lucide-react-native/icons/at-sign";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatPersonName } from "../../helpers/format";
+import useTranslation from "../../hooks/useTranslation";
 import Chip from "../Chip";
 import SectionLabel from "../SectionLabel";
 

@@ -1,9 +1,9 @@
 import BellOff from "lucide-react-native/icons/bell-off";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NOTICE_CATEGORIES } from "../../../common/notifications";
 import { toggleValue } from "../../helpers/lists";
 import { useIsPushDeclined } from "../../hooks/notifications/useNoticeSettings";
+import useTranslation from "../../hooks/useTranslation";
 import DateField from "../DateField";
 import Notice from "../Notice";
 import Panel from "../Panel";

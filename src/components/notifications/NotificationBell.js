@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
-import { useTranslation } from "react-i18next";
 import { useNotifications } from "../../hooks/notifications/useNotifications";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 
 export default function NotificationBell() {

@@ -1,9 +1,10 @@
 import Bell from "lucide-react-native/icons/bell";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { formatTimestamp } from "../../helpers/format";
 import { describeNotification } from "../../helpers/notificationText";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import IconTile from "../IconTile";
@@ -12,6 +13,7 @@ import Touchable from "../Touchable";
 
 export default function NotificationRow({ notification, onPress }) {
   const { t } = useTranslation();
+  const today = useToday();
   const { actor, title, createdAt, isUnread } = notification;
   return (
     <Touchable
@@ -29,7 +31,7 @@ export default function NotificationRow({ notification, onPress }) {
       />
       <View className="items-end gap-2">
         <AppText variant="caption" tone="muted">
-          {formatTimestamp(createdAt)}
+          {formatTimestamp(createdAt, today)}
         </AppText>
         {isUnread && (
           <View

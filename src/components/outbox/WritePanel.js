@@ -1,7 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatTimestamp } from "../../helpers/format";
 import { useUploadProgress } from "../../hooks/outbox/useQueuedWrites";
+import { useToday } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Panel from "../Panel";
 import ProgressBar from "../ProgressBar";
@@ -21,6 +22,7 @@ function QueuedFile({ file }) {
 
 export default function WritePanel({ write }) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <Panel>
       <View className="flex-row items-center gap-3">
@@ -28,7 +30,7 @@ export default function WritePanel({ write }) {
           {t(`writeKinds.${write.kind}`)}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {formatTimestamp(write.queuedAt)}
+          {formatTimestamp(write.queuedAt, today)}
         </AppText>
       </View>
       {Boolean(write.summary) && <AppText selectable>{write.summary}</AppText>}

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../helpers/errorText";
+import useTranslation from "../../hooks/useTranslation";
 import { confirmAction } from "../../libs/confirmation";
 import { discardWrite, retryWrite } from "../../libs/outbox";
 import AppText from "../AppText";

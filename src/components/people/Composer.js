@@ -1,12 +1,11 @@
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { useLayoutEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { filterMentionedPeople } from "../../../common/mentions";
 import { countCharacters, getTextDirection } from "../../../common/text";
 import useMentionSearch from "../../hooks/people/useMentionSearch";
 import useColors from "../../hooks/useColors";
-import useDirection from "../../hooks/useDirection";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
 import ComposerInput, { moveCaret } from "./ComposerInput";
@@ -39,8 +38,7 @@ export default function Composer({
   inputRef: outerRef,
   ...inputProps
 }) {
-  const { t } = useTranslation();
-  const interfaceDirection = useDirection();
+  const { t, direction: interfaceDirection } = useTranslation();
   const colors = useColors();
   const innerRef = useRef(null);
   const inputRef = outerRef ?? innerRef;

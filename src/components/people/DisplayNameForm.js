@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { profileInputSchema } from "../../../common/people";
 import { createProfileWrite } from "../../hooks/people/profileWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import useTranslation from "../../hooks/useTranslation";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import Button from "../Button";

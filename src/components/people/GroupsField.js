@@ -1,9 +1,9 @@
 import Users from "lucide-react-native/icons/users";
-import { useTranslation } from "react-i18next";
 import { formatGroupName } from "../../helpers/format";
 import { toggleValue } from "../../helpers/lists";
 import { useGroup, useGroups } from "../../hooks/people/useGroups";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import ChipsField, { RemovableChip } from "../ChipsField";
 import ChoiceRow from "../ChoiceRow";
 import EmptyState from "../EmptyState";

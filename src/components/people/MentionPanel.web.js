@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function MentionPanel({ children }) {
   const { t } = useTranslation();

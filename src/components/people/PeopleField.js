@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { formatPersonName } from "../../helpers/format";
 import { toggleValue } from "../../helpers/lists";
+import useTranslation from "../../hooks/useTranslation";
 import ChipsField, { RemovableChip } from "../ChipsField";
 import PeopleSearchList from "./PeopleSearchList";
 

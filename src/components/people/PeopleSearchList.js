@@ -1,8 +1,8 @@
 import UserSearch from "lucide-react-native/icons/user-search";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { usePeople } from "../../hooks/people/usePeople";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import PagedList from "../PagedList";
 import SearchField from "../SearchField";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import StatusPill from "../StatusPill";
 

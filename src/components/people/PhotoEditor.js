@@ -1,8 +1,8 @@
 import Camera from "lucide-react-native/icons/camera";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { updateProfile, useProfileWrites } from "../../hooks/people/profileWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import Avatar from "../Avatar";
 import Button from "../Button";
 import AttachButton from "../media/AttachButton";

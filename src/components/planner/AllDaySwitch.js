@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { getAllDayPeriod, getDayRange } from "../../helpers/planner/days";
 import { getDefaultSlot } from "../../helpers/planner/slots";
 import useFormPeriod from "../../hooks/planner/useFormPeriod";
+import useTranslation from "../../hooks/useTranslation";
 import SwitchRow from "../SwitchRow";
 
 export default function AllDaySwitch({ form }) {

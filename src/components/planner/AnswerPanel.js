@@ -1,12 +1,12 @@
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EVENT_ANSWERS } from "../../../common/planner";
 import { joinDetails } from "../../helpers/format";
 import { formatEventAnswer, formatAnswerCount } from "../../helpers/planner/text";
 import { answerEvent, useAnswerWrite } from "../../hooks/planner/writes";
+import useTranslation from "../../hooks/useTranslation";
 import { showErrorToast } from "../../libs/toast";
 import AppText from "../AppText";
 import Chip from "../Chip";

@@ -1,6 +1,6 @@
 import DoorOpen from "lucide-react-native/icons/door-open";
-import { useTranslation } from "react-i18next";
 import { createBookingCancelWrite } from "../../hooks/planner/writes";
+import useTranslation from "../../hooks/useTranslation";
 import { submitAction } from "../../libs/outbox/submitAction";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";

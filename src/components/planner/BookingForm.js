@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { toDay } from "../../helpers/planner/days";
 import { formatSlot } from "../../helpers/planner/text";
 import useBookingForm from "../../hooks/planner/useBookingForm";
 import useFormPeriod from "../../hooks/planner/useFormPeriod";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import FormField from "../FormField";
 import Notice from "../Notice";

@@ -1,5 +1,4 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { hasOverlap } from "../../../common/plannerPeriods";
 import { START_BORDER } from "../../constants/borders";
@@ -7,6 +6,7 @@ import { formatDate } from "../../helpers/format";
 import { getMinuteOfDay, MINUTES_PER_DAY } from "../../helpers/planner/days";
 import { formatHourLabel, formatSlot } from "../../helpers/planner/text";
 import useBusyTimes from "../../hooks/planner/useBusyTimes";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Spinner from "../Spinner";
 import StatusPill from "../StatusPill";

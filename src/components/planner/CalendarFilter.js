@@ -1,7 +1,7 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useResource } from "../../hooks/planner/useResources";
+import useTranslation from "../../hooks/useTranslation";
 import Chip from "../Chip";
 import ResourceSheet from "./ResourceSheet";
 

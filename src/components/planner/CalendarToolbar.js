@@ -1,10 +1,10 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 import { formatDate } from "../../helpers/format";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Chip from "../Chip";
 import IconButton from "../IconButton";

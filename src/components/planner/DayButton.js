@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { formatDate, joinDetails } from "../../helpers/format";
+import useTranslation from "../../hooks/useTranslation";
 import Touchable from "../Touchable";
 
 /** A day of a grid, named by its date and its number of items. */

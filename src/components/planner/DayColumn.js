@@ -1,11 +1,11 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { START_BORDER } from "../../constants/borders";
 import { formatDate } from "../../helpers/format";
 import { layoutBlocks } from "../../helpers/planner/blockLayout";
 import { getHourSlot } from "../../helpers/planner/slots";
-import { useCurrentMinute } from "../../hooks/planner/useCurrentTime";
+import { useCurrentMinute } from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
 import Touchable from "../Touchable";
 import TimeBlock from "./TimeBlock";
 import { getMinuteOffset, HOUR_HEIGHT, HOURS } from "./timeScale";

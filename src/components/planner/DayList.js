@@ -1,9 +1,9 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import { listItemsOnDays } from "../../helpers/planner/items";
 import useOpenEntity from "../../hooks/useOpenEntity";
+import useTranslation from "../../hooks/useTranslation";
 import { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
 import IconTile from "../IconTile";
 import LabelWithHint from "../LabelWithHint";

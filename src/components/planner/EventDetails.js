@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useTranslation } from "react-i18next";
 import { createEventDeleteWrite } from "../../hooks/planner/writes";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
+import useTranslation from "../../hooks/useTranslation";
 import { submitAction } from "../../libs/outbox/submitAction";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import useEventForm from "../../hooks/planner/useEventForm";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 import GroupsField from "../people/GroupsField";
 import AllDaySwitch from "./AllDaySwitch";

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatNumber } from "../../helpers/format";
 import { layoutBars } from "../../helpers/planner/barLayout";
 import { listItemsOnDays } from "../../helpers/planner/items";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import Touchable from "../Touchable";
 import GridText from "./GridText";
 import ItemBar, { LANE_HEIGHT } from "./ItemBar";

@@ -1,12 +1,12 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Clock from "lucide-react-native/icons/clock";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatPersonName, joinDetails } from "../../helpers/format";
 import { isFullDayItem } from "../../helpers/planner/items";
 import { formatDayRange, formatDuration, formatTimeRange } from "../../helpers/planner/text";
 import useCalendarFile from "../../hooks/planner/useCalendarFile";
 import useOpenEntity from "../../hooks/useOpenEntity";
+import useTranslation from "../../hooks/useTranslation";
 import Avatar from "../Avatar";
 import Button from "../Button";
 import IconTile from "../IconTile";

@@ -1,5 +1,5 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import Notice from "../Notice";
 

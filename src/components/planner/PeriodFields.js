@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { movePeriod } from "../../../common/plannerPeriods";
 import { getAllDayPeriod, getDayRange } from "../../helpers/planner/days";
 import useFormPeriod from "../../hooks/planner/useFormPeriod";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 import DateField from "../DateField";
 import DateTimeField from "../DateTimeField";
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import Field from "../Field";
 import FieldButton from "../FieldButton";
 import ResourceSheet from "./ResourceSheet";

@@ -1,7 +1,7 @@
 import DoorOpen from "lucide-react-native/icons/door-open";
-import { useTranslation } from "react-i18next";
 import { useResources } from "../../hooks/planner/useResources";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 import ChoiceRow from "../ChoiceRow";
 import EmptyState from "../EmptyState";
 import SearchList from "../SearchList";

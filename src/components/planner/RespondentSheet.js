@@ -1,9 +1,9 @@
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { EVENT_ANSWERS } from "../../../common/planner";
 import { formatAnswerCount } from "../../helpers/planner/text";
 import useRespondents from "../../hooks/planner/useRespondents";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import FilterChips from "../FilterChips";
 import PagedList from "../PagedList";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatNumber } from "../../helpers/format";
 import { formatTimeRange, formatWriteState, getItemLocation } from "../../helpers/planner/text";
+import useTranslation from "../../hooks/useTranslation";
 import Touchable from "../Touchable";
 import GridText from "./GridText";
 import ItemTile from "./ItemTile";
@@ -9,28 +9,37 @@ import { getMinuteOffset } from "./timeScale";
 
 const LINE_HEIGHT = 16;
 const VERTICAL_PADDING = 6;
-const MIN_WRAPPING_WIDTH = 36;
 const MIN_DETAILS_WIDTH = 84;
+
+/** A word a line, because wrapping would break the words in a column this narrow. */
+function NarrowTitle({ title, tone, lineCount }) {
+  return (
+    <View className="flex-1 py-0.5 ps-0.5">
+      {title.split(/\s+/, lineCount).map((word, index) => (
+        <GridText key={index} tone={tone} ellipsizeMode="clip" className="web:text-clip">
+          {word}
+        </GridText>
+      ))}
+    </View>
+  );
+}
 
 /** As much of the title, time and place as fits in `width` by `height`. */
 function BlockText({ item, tone, width, height }) {
-  const lineCount =
-    width < MIN_WRAPPING_WIDTH ? 1 : Math.floor((height - VERTICAL_PADDING) / LINE_HEIGHT);
-  const isNarrow = width < MIN_DETAILS_WIDTH;
+  const lineCount = Math.floor((height - VERTICAL_PADDING) / LINE_HEIGHT);
+  if (width < MIN_DETAILS_WIDTH) {
+    return <NarrowTitle title={item.title} tone={tone} lineCount={lineCount} />;
+  }
   const details = [
     item.write && formatWriteState(item.write),
     formatTimeRange(item),
     getItemLocation(item),
   ]
     .filter(Boolean)
-    .slice(0, isNarrow ? 0 : lineCount - 1);
+    .slice(0, lineCount - 1);
   return (
-    <View className={isNarrow ? "flex-1 py-0.5 ps-0.5" : "flex-1 px-1.5 py-0.5"}>
-      <GridText
-        variant={isNarrow ? "caption" : "tag"}
-        tone={tone}
-        numberOfLines={lineCount - details.length}
-      >
+    <View className="flex-1 px-1.5 py-0.5">
+      <GridText variant="tag" tone={tone} numberOfLines={lineCount - details.length}>
         {item.title}
       </GridText>
       {details.map((detail, index) => (

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { END_BORDER } from "../../constants/borders";
 import { layoutBars } from "../../helpers/planner/barLayout";
 import { isSameMonth } from "../../helpers/planner/days";
 import { listItemsOnDays } from "../../helpers/planner/items";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import DayButton from "./DayButton";
 import DayNumber from "./DayNumber";
 import GridText from "./GridText";

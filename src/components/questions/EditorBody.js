@@ -1,8 +1,8 @@
 import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import FilterChips from "../FilterChips";
 import FormField from "../FormField";
 import Panel from "../Panel";

@@ -1,6 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
-import { useTranslation } from "react-i18next";
 import { MAX_PHOTOS } from "../../../common/questions";
+import useTranslation from "../../hooks/useTranslation";
 import Field from "../Field";
 import AttachButton from "../media/AttachButton";
 import LocalFileList from "../media/LocalFileList";

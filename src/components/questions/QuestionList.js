@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useTranslation from "../../hooks/useTranslation";
 import FormField from "../FormField";
 import AppText from "../AppText";
 import Panel from "../Panel";

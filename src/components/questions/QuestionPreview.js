@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { restoreAnswers } from "../../helpers/questions";
+import useTranslation from "../../hooks/useTranslation";
 import QuestionList from "./QuestionList";
 
 /** `questions` as their audience will see them. Answers can be tried and are not kept. */

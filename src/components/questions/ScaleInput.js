@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SCALE_VALUES } from "../../../common/questions";
 import { joinClasses } from "../../helpers/classNames";
 import { formatNumber } from "../../helpers/format";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Field from "../Field";
 import Touchable from "../Touchable";

@@ -1,5 +1,5 @@
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import Notice from "../Notice";
 
 /** Says beside the submit button why it failed, since the marked field may be far above it. */

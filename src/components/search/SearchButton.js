@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../IconButton";
 
 export default function SearchButton() {

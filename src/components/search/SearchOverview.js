@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSearchOverview } from "../../hooks/search/useSearch";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import QueryState from "../QueryState";
 import SectionLabel from "../SectionLabel";

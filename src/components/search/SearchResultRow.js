@@ -2,6 +2,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { View } from "react-native";
 import { formatDay, formatTimestamp } from "../../helpers/format";
+import { useToday } from "../../hooks/useCurrentTime";
 import useOpenEntity from "../../hooks/useOpenEntity";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
@@ -21,12 +22,13 @@ function ResultIcon({ result }) {
   return <IconTile {...TILES_BY_TYPE[result.type]} />;
 }
 
-function formatResultDate({ date, allDay }) {
+function formatResultDate({ date, allDay }, today) {
   // An all-day event starts at midnight UTC, and has that date in every time zone.
-  return allDay ? formatDay(date.split("T")[0]) : formatTimestamp(date);
+  return allDay ? formatDay(date.split("T")[0], today) : formatTimestamp(date, today);
 }
 
 export default function SearchResultRow({ result, search }) {
+  const today = useToday();
   const openEntity = useOpenEntity();
   const target = result.type === "message" ? { type: "chat", id: result.chatId } : result;
   return (
@@ -46,7 +48,7 @@ export default function SearchResultRow({ result, search }) {
           />
           {Boolean(result.date) && (
             <AppText variant="caption" tone="muted">
-              {formatResultDate(result)}
+              {formatResultDate(result, today)}
             </AppText>
           )}
         </View>

@@ -1,6 +1,6 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import User from "lucide-react-native/icons/user";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Notice from "../Notice";
 

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatNumber } from "../../helpers/format";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import BarChart from "../BarChart";
 import Button from "../Button";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { SURVEY_QUESTION_KINDS } from "../../../common/questions";
 import useSurveyEditor from "../../hooks/surveys/useSurveyEditor";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import DateTimeField from "../DateTimeField";

@@ -3,9 +3,9 @@ import Copy from "lucide-react-native/icons/copy";
 import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import useSurveyActions from "../../hooks/surveys/useSurveyActions";
+import useTranslation from "../../hooks/useTranslation";
 import MenuButton from "../MenuButton";
 
 export default function SurveyMenu({ survey }) {

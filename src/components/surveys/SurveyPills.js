@@ -2,9 +2,9 @@ import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
+import useTranslation from "../../hooks/useTranslation";
 import StatusPill from "../StatusPill";
 
 function getStatePill(t, { state, closesAt }) {

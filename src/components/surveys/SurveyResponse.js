@@ -1,7 +1,7 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useTranslation } from "react-i18next";
 import { canAnswerSurvey } from "../../../common/surveys";
 import useResponseForm from "../../hooks/surveys/useResponseForm";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { useTranslation } from "react-i18next";
 import { formatNumber } from "../../helpers/format";
 import useSurveyTranslation from "../../hooks/surveys/useSurveyTranslation";
+import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import Notice from "../Notice";
 import Panel from "../Panel";

@@ -1,8 +1,8 @@
 import Check from "lucide-react-native/icons/check";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LANGUAGES } from "../../../common/languages";
 import useTranslationStatus from "../../hooks/translation/useTranslationStatus";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Panel from "../Panel";
 import QueryState from "../QueryState";

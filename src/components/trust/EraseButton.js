@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import useErasure from "../../hooks/trust/useErasure";
+import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
 
 export default function EraseButton({ user }) {

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../helpers/format";
 import useTranslatedContent from "../../hooks/translation/useTranslatedContent";
 import { useReportResolution } from "../../hooks/trust/useReports";
+import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import PersonWithTime from "../forms/PersonWithTime";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { confirmAction } from "../../libs/confirmation";
 import { showToast } from "../../libs/toast";
+import useTranslation from "../useTranslation";
 import useAdminMutation from "./useAdminMutation";
 
 /**

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { createId } from "../../helpers/ids";
 import { showToast } from "../../libs/toast";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { invalidateAdminQueries } from "./useAdminMutation";
 
 /**

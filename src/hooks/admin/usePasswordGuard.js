@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import useDiscardGuard from "../useDiscardGuard";
+import useTranslation from "../useTranslation";
 
 /** Asks before the screen closes while `hasUnprintedPasswords`, since they are shown only once. */
 export default function usePasswordGuard(hasUnprintedPasswords) {

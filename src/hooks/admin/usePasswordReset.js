@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { resetPassword } from "../../api/admin";
 import { confirmAction } from "../../libs/confirmation";
+import useTranslation from "../useTranslation";
 import useAdminMutation from "./useAdminMutation";
 
 /** `credentials` is `{ temporaryPassword, passwordExpiresAt }` once the password was reset. */

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { updateUsers } from "../../api/admin";
 import { confirmAction } from "../../libs/confirmation";
 import { showToast } from "../../libs/toast";
 import { useCurrentUser } from "../people/useCurrentUser";
+import useTranslation from "../useTranslation";
 import useAdminMutation from "./useAdminMutation";
 
 /** Changes all of `userIds` at once. `applyChanges` takes the fields of `bulkChangesSchema`. */

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { emailConfirmationInputSchema, emailInputSchema } from "../../../common/authAccount";
 import { confirmEmail, deleteEmail, fetchEmailStatus, requestEmailChange } from "../../api/account";
 import { confirmAction } from "../../libs/confirmation";
 import { EPHEMERAL_QUERY, queryClient } from "../../libs/queryClient";
 import { showErrorToast } from "../../libs/toast";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 
 const EMAIL_KEY = ["auth", "email"];
 
@@ -20,10 +20,10 @@ export function useEmailStatus() {
 }
 
 export function useEmailForm({ email, onRequested }) {
-  const { i18n } = useTranslation();
+  const { language } = useTranslation();
   const form = useSchemaForm(emailInputSchema, { email, currentPassword: "" });
   const submitForm = form.createSubmitHandler(async (values) => {
-    await storeEmailStatus(await requestEmailChange({ ...values, language: i18n.language }));
+    await storeEmailStatus(await requestEmailChange({ ...values, language }));
     onRequested();
   });
   return { form, submitForm };

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { loginInputSchema } from "../../../common/auth";
 import { formatDate } from "../../helpers/format";
 import { signIn } from "../../libs/session";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 
 export default function useSignInForm(username = "") {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { confirmAction } from "../../libs/confirmation";
 import { signOut } from "../../libs/session";
 import { selectUnsentWrites } from "../../redux/slice/outboxSlice";
 import { store } from "../../redux/store";
+import useTranslation from "../useTranslation";
 
 /** Returns a function that signs out, after a warning when that would discard unsent writes. */
 export default function useSignOut() {

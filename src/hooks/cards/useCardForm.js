@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { CARD_DESIGNS, cardInputSchema } from "../../../common/cards";
 import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";
@@ -8,6 +7,7 @@ import { useCurrentUser } from "../people/useCurrentUser";
 import usePerson from "../people/usePerson";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { sendCard } from "./cardWrites";
 
 export default function useCardForm({ recipientId = "", writeId }) {

@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { documentFormSchema, folderFormSchema } from "../../../common/documents";
 import { createId } from "../../helpers/ids";
 import { submitWrite } from "../../libs/outbox";
@@ -7,6 +6,7 @@ import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { createItemWrite } from "./writes";
 
 const useRefusedWrite = () => useQueuedWrite(useRoute().params?.writeId);

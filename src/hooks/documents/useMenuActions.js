@@ -3,8 +3,8 @@ import FolderInput from "lucide-react-native/icons/folder-input";
 import Layers from "lucide-react-native/icons/layers";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { useHasRole } from "../people/useCurrentUser";
+import useTranslation from "../useTranslation";
 import { deleteDocument, deleteFolder } from "./actions";
 
 // These hooks return the actions of a MenuButton. `onDeleted` runs once a deletion is submitted.

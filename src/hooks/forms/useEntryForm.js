@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { getPhotoIds } from "../../../common/questions";
 import { createId } from "../../helpers/ids";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import useAnswerForm from "../questions/useAnswerForm";
 import useDraftFiles from "../useDraftFiles";
+import useTranslation from "../useTranslation";
 import { createEntryWrite } from "./formWrites";
 
 /** Fills in `definition`, a form as the API returns it. `refusedWrite` is an entry being corrected. */

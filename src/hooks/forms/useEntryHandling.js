@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { entryChangesSchema } from "../../../common/forms";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import { submitAction } from "../../libs/outbox/submitAction";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { createEntryChangeWrite } from "./formWrites";
 
 const BLANK_VALUES = { state: "handled", reply: "" };

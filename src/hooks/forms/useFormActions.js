@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { formatPersonName } from "../../helpers/format";
 import { downloadExport } from "../../libs/downloadExport";
 import { submitAction } from "../../libs/outbox/submitAction";
+import useTranslation from "../useTranslation";
 import { createFormWrite } from "./formWrites";
 
 export function exportEntries(form) {

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { formEditorSchema } from "../../../common/forms";
 import { createId } from "../../helpers/ids";
 import { createBlankQuestion } from "../../helpers/questions";
@@ -8,6 +7,7 @@ import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { createFormWrite } from "./formWrites";
 
 function getInitialValues(template) {

@@ -4,7 +4,7 @@ import { idSchema } from "../../../common/validation";
 import { isDay, listMonthWeeks, listWeekDays, shiftDay } from "../../helpers/planner/days";
 import { getFirstWeekday } from "../../helpers/planner/firstWeekday";
 import { BUILT_IN_FILTERS } from "../../helpers/planner/items";
-import { useToday } from "./useCurrentTime";
+import { useToday } from "../useCurrentTime";
 
 const VIEWS = ["month", "week", "day"];
 

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { timestampSchema } from "../../../common/validation";
 import { getDayRange, toDay } from "../../helpers/planner/days";
 import { getDefaultSlot } from "../../helpers/planner/slots";
@@ -8,6 +7,7 @@ import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { saveItem } from "./writes";
 
 function getInitialPeriod({ start, end }) {

@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 import { PanResponder } from "react-native";
-import useDirection from "../useDirection";
+import useTranslation from "../useTranslation";
 
 const CAPTURE_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;
 
 /** View properties that call `onStep` with 1 for a swipe to the next page, and -1 for one back. */
 export default function useSwipeHandlers(onStep) {
-  const isRightToLeft = useDirection() === "rtl";
+  const isRightToLeft = useTranslation().direction === "rtl";
   return useMemo(() => {
     const responder = PanResponder.create({
       onMoveShouldSetPanResponderCapture: (event, { dx, dy }) =>

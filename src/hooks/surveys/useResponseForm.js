@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import useAnswerForm from "../questions/useAnswerForm";
+import useTranslation from "../useTranslation";
 import { createSurveyWrite } from "./surveyWrites";
 import { RESPONSE_KIND } from "./useSurveys";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { submitAction } from "../../libs/outbox/submitAction";
+import useTranslation from "../useTranslation";
 import { createSurveyWrite } from "./surveyWrites";
 
 export default function useSurveyActions(survey) {

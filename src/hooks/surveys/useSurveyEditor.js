@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { surveyEditorSchema } from "../../../common/surveys";
 import { createId } from "../../helpers/ids";
 import { createBlankQuestion } from "../../helpers/questions";
@@ -10,6 +9,7 @@ import { submitWrite } from "../../libs/outbox";
 import { showWriteToast } from "../../libs/toast";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 import { createSurveyWrite } from "./surveyWrites";
 
 const DEFAULT_DURATION_DAYS = 14;

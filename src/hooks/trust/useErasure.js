@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { eraseUser } from "../../api/trust";
 import { confirmAction } from "../../libs/confirmation";
 import { showToast } from "../../libs/toast";
 import useAdminMutation from "../admin/useAdminMutation";
+import useTranslation from "../useTranslation";
 
 export default function useErasure(user) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Flag from "lucide-react-native/icons/flag";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../useTranslation";
 
 /** The ActionSheet action that opens the report form for `target`, a `{ type, id }`. */
 export default function useReportAction(target) {

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { reportInputSchema } from "../../../common/trust";
 import { createId } from "../../helpers/ids";
 import { submitWrite } from "../../libs/outbox";
@@ -7,6 +6,7 @@ import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
+import useTranslation from "../useTranslation";
 
 function createReportWrite({ target, reason }) {
   return {

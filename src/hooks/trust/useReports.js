@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { fetchReports, resolveReport } from "../../api/trust";
 import { confirmAction } from "../../libs/confirmation";
 import { createPagedQuery, EPHEMERAL_QUERY, queryClient } from "../../libs/queryClient";
 import { showErrorToast, showToast } from "../../libs/toast";
 import usePagedQuery from "../usePagedQuery";
+import useTranslation from "../useTranslation";
 
 const REPORTS_KEY = ["trust", "reports"];
 

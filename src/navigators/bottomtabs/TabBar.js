@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Logo from "../../components/Logo";
-import useDirection from "../../hooks/useDirection";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 import ActivePill from "./ActivePill";
 import TabButton from "./TabButton";
 
@@ -11,7 +11,7 @@ const RAIL_TAB_HEIGHT = 72;
 
 /** The tabs: a bar along the bottom of each tab's first screen, or a side rail on wide screens. */
 export default function TabBar({ state, navigation, insets }) {
-  const direction = useDirection();
+  const { direction } = useTranslation();
   const { hasRail } = useLayout();
   const { width } = useWindowDimensions();
 

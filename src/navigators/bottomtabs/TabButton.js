@@ -1,10 +1,10 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import CountBadge from "../../components/CountBadge";
 import Icon from "../../components/Icon";
 import Touchable from "../../components/Touchable";
+import useTranslation from "../../hooks/useTranslation";
 import { TAB_ROUTES } from "../stack/routes";
 
 const useNoBadge = () => 0;

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
 import ScreenBoundary from "../../components/ScreenBoundary";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import { applyPendingRelease } from "../../libs/releases";
 import { ROUTES } from "./routes";
 import Scene, { SCENE_OPTIONS } from "./Scene";

@@ -1,5 +1,4 @@
 import ScrollText from "lucide-react-native/icons/scroll-text";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import DataTable, { TextCell } from "../../components/admin/DataTable";
@@ -10,6 +9,7 @@ import { describeAuditEntry } from "../../helpers/adminText";
 import { formatDate, formatPersonName, joinDetails } from "../../helpers/format";
 import { useAuditEntries, useUserDetail } from "../../hooks/admin/useAdminQueries";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 
 const formatTime = (entry) => formatDate(entry.createdAt, "dateTime");
 

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import EditorsField from "../../components/admin/EditorsField";
 import FormActions from "../../components/admin/FormActions";
@@ -8,6 +7,7 @@ import QueryState from "../../components/QueryState";
 import ScrollBody from "../../components/ScrollBody";
 import { useChannelDetail } from "../../hooks/admin/useAdminQueries";
 import { useChannelDeletion, useChannelForm } from "../../hooks/admin/useChannelEditing";
+import useTranslation from "../../hooks/useTranslation";
 
 function ChannelForm({ channel }) {
   const { t } = useTranslation();

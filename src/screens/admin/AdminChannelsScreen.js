@@ -1,5 +1,4 @@
 import Megaphone from "lucide-react-native/icons/megaphone";
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import { LinkCell, TextCell } from "../../components/admin/DataTable";
 import EntityTable from "../../components/admin/EntityTable";
@@ -7,6 +6,7 @@ import EmptyState from "../../components/EmptyState";
 import { formatPersonName } from "../../helpers/format";
 import { useAllChannels } from "../../hooks/admin/useAdminQueries";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminChannelsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import FormActions from "../../components/admin/FormActions";
 import TimeZoneField from "../../components/admin/TimeZoneField";
@@ -11,6 +10,7 @@ import TranslationStatusPanel from "../../components/translation/TranslationStat
 import { getLanguageOptions } from "../../helpers/adminText";
 import { useCompany } from "../../hooks/admin/useAdminQueries";
 import useCompanyForm from "../../hooks/admin/useCompanyForm";
+import useTranslation from "../../hooks/useTranslation";
 
 function CompanyForm({ company }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import AddMembersSheet from "../../components/admin/AddMembersSheet";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import GroupNameSheet from "../../components/admin/GroupNameSheet";
@@ -11,6 +10,7 @@ import QueryState from "../../components/QueryState";
 import { formatGroupName } from "../../helpers/format";
 import { useGroupDetail } from "../../hooks/admin/useAdminQueries";
 import { useGroupDeletion } from "../../hooks/admin/useGroupEditing";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminGroupScreen({ route }) {
   const { t } = useTranslation();

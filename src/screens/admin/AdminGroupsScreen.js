@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import { LinkCell, TextCell } from "../../components/admin/DataTable";
@@ -9,6 +8,7 @@ import ProgressBar from "../../components/ProgressBar";
 import { formatGroupName } from "../../helpers/format";
 import { useAdoption } from "../../hooks/admin/useAdminQueries";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminGroupsScreen({ navigation }) {
   const { t } = useTranslation();

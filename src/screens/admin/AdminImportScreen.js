@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import FileStep from "../../components/admin/staffImport/FileStep";
 import ImportSteps from "../../components/admin/staffImport/ImportSteps";
+import useTranslation from "../../hooks/useTranslation";
 
 const STAFF_LIST_KINDS = ["spreadsheet", "text"];
 

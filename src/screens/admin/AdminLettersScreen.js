@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import LetterIssuer from "../../components/admin/LetterIssuer";
@@ -11,6 +10,7 @@ import PersonRow from "../../components/people/PersonRow";
 import QueryState from "../../components/QueryState";
 import ScrollBody from "../../components/ScrollBody";
 import { useUserCount, useUsers } from "../../hooks/admin/useAdminQueries";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminLettersScreen({ navigation, route }) {
   const { t } = useTranslation();

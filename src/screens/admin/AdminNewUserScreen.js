@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import CredentialsPanel from "../../components/admin/CredentialsPanel";
 import UserForm from "../../components/admin/UserForm";
 import Button from "../../components/Button";
 import Notice from "../../components/Notice";
 import ScrollBody from "../../components/ScrollBody";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminNewUserScreen({ navigation }) {
   const { t } = useTranslation();

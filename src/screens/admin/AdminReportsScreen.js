@@ -1,10 +1,10 @@
 import Flag from "lucide-react-native/icons/flag";
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
 import ReportPanel from "../../components/trust/ReportPanel";
 import { useReports } from "../../hooks/trust/useReports";
+import useTranslation from "../../hooks/useTranslation";
 
 const renderReport = (report) => <ReportPanel key={report.id} report={report} />;
 

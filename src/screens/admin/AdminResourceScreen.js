@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import FormActions from "../../components/admin/FormActions";
 import FormField from "../../components/FormField";
@@ -6,6 +5,7 @@ import QueryState from "../../components/QueryState";
 import ScrollBody from "../../components/ScrollBody";
 import { useResourceDetail } from "../../hooks/admin/useAdminQueries";
 import { useResourceDeletion, useResourceForm } from "../../hooks/admin/useResourceEditing";
+import useTranslation from "../../hooks/useTranslation";
 
 function ResourceForm({ resource }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import DoorOpen from "lucide-react-native/icons/door-open";
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import { LinkCell, TextCell } from "../../components/admin/DataTable";
 import EntityTable from "../../components/admin/EntityTable";
 import EmptyState from "../../components/EmptyState";
 import { useAllResources } from "../../hooks/admin/useAdminQueries";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminResourcesScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import AdoptionPanel from "../../components/admin/AdoptionPanel";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import BarChart from "../../components/BarChart";
@@ -12,6 +11,7 @@ import SectionLabel from "../../components/SectionLabel";
 import { ADMIN_SECTIONS } from "../../constants/adminSections";
 import { useAdoption } from "../../hooks/admin/useAdminQueries";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminScreen({ navigation }) {
   const { t } = useTranslation();

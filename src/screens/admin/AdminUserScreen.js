@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import AccountPanel from "../../components/admin/AccountPanel";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import UserForm from "../../components/admin/UserForm";
 import QueryState from "../../components/QueryState";
 import ScrollBody from "../../components/ScrollBody";
 import { useUserDetail } from "../../hooks/admin/useAdminQueries";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminUserScreen({ route }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import ConsoleScreen from "../../components/admin/ConsoleScreen";
 import UserTable from "../../components/admin/UserTable";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function AdminUsersScreen({ navigation }) {
   const { t } = useTranslation();

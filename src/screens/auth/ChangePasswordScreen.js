@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import PasswordForm from "../../components/auth/PasswordForm";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
+import useTranslation from "../../hooks/useTranslation";
 import { showToast } from "../../libs/toast";
 
 export default function ChangePasswordScreen({ navigation }) {

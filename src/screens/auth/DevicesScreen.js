@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import DeviceRow from "../../components/auth/DeviceRow";
@@ -7,6 +6,7 @@ import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import useDevices from "../../hooks/auth/useDevices";
 import useSignOut from "../../hooks/auth/useSignOut";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function DevicesScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import AuthLayout from "../../components/auth/AuthLayout";
 import ResetForm from "../../components/auth/ResetForm";
 import ResetRequestForm from "../../components/auth/ResetRequestForm";
@@ -6,6 +5,7 @@ import Button from "../../components/Button";
 import Notice from "../../components/Notice";
 import QueryState from "../../components/QueryState";
 import { useServerConfig } from "../../hooks/auth/passwordReset";
+import useTranslation from "../../hooks/useTranslation";
 import { showToast } from "../../libs/toast";
 
 /** The step is a route parameter, because a phone's browser may reload while the mail is read. */

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import AuthLayout from "../../components/auth/AuthLayout";
 import PasswordForm from "../../components/auth/PasswordForm";
 import Button from "../../components/Button";
 import useSignOut from "../../hooks/auth/useSignOut";
+import useTranslation from "../../hooks/useTranslation";
 import { clearTemporaryPassword, getTemporaryPassword } from "../../libs/session";
 
 /** Stands before the tabs for as long as the password is temporary. */

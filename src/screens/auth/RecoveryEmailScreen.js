@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import EmailSteps from "../../components/auth/EmailSteps";
 import Button from "../../components/Button";
@@ -7,6 +6,7 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import { useEmailRemoval, useEmailStatus } from "../../hooks/auth/recoveryEmail";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function RecoveryEmailScreen() {
   const { t } = useTranslation();

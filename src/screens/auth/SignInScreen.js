@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import AuthLayout from "../../components/auth/AuthLayout";
 import UsernameField from "../../components/auth/UsernameField";
@@ -9,6 +8,7 @@ import FormField from "../../components/FormField";
 import Notice from "../../components/Notice";
 import PasswordField from "../../components/PasswordField";
 import useSignInForm from "../../hooks/auth/useSignInForm";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import CardItem from "../../components/cards/CardItem";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import { useCard } from "../../hooks/cards/useCards";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function CardScreen({ navigation, route }) {
   const { t } = useTranslation();

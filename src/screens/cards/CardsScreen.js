@@ -1,6 +1,5 @@
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import Plus from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { CARD_BOXES } from "../../../common/cards";
 import CardItem from "../../components/cards/CardItem";
@@ -10,6 +9,7 @@ import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../../components/Floa
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import { useCards } from "../../hooks/cards/useCards";
+import useTranslation from "../../hooks/useTranslation";
 
 const MIN_COLUMN_WIDTH = 400;
 const WALL_STYLE = { paddingHorizontal: 8 };

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { MAX_CARD_MESSAGE_LENGTH } from "../../../common/cards";
 import { countCharacters } from "../../../common/text";
 import Button from "../../components/Button";
@@ -13,6 +12,7 @@ import PersonField from "../../components/people/PersonField";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import useCardForm from "../../hooks/cards/useCardForm";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function NewCardScreen({ route }) {
   const { t } = useTranslation();

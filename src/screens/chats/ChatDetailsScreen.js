@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import ChatSettings from "../../components/chats/ChatSettings";
 import MemberList from "../../components/chats/MemberList";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import { useChat } from "../../hooks/chats/useChat";
+import useTranslation from "../../hooks/useTranslation";
 
 function renderDetails(chat) {
   const settings = <ChatSettings chat={chat} />;

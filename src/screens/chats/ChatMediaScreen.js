@@ -1,5 +1,4 @@
 import Images from "lucide-react-native/icons/images";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import EmptyState from "../../components/EmptyState";
 import AttachmentList from "../../components/media/AttachmentList";
@@ -8,6 +7,7 @@ import PersonRow from "../../components/people/PersonRow";
 import Screen from "../../components/Screen";
 import { formatDate } from "../../helpers/format";
 import { useMediaMessages } from "../../hooks/chats/useChat";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function ChatMediaScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ChatHeading from "../../components/chats/ChatHeading";
 import ChatList from "../../components/chats/ChatList";
@@ -12,6 +11,7 @@ import Screen from "../../components/Screen";
 import SearchButton from "../../components/search/SearchButton";
 import { END_BORDER } from "../../constants/borders";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 
 /** Serves the routes Chats and Chat: the list or the chat, and both side by side when wide. */
 export default function ChatsScreen({ navigation, route }) {

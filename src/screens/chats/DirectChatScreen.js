@@ -1,11 +1,11 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import LoadingState from "../../components/LoadingState";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { startDirectChat } from "../../hooks/chats/chatWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import usePerson from "../../hooks/people/usePerson";
+import useTranslation from "../../hooks/useTranslation";
 import { showErrorToast } from "../../libs/toast";
 
 /** Replaces itself with the direct chat with `userId`. */

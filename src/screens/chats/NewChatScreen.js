@@ -1,10 +1,10 @@
 import Users from "lucide-react-native/icons/users";
-import { useTranslation } from "react-i18next";
 import MenuRow from "../../components/MenuRow";
 import PeopleSearchList from "../../components/people/PeopleSearchList";
 import Screen from "../../components/Screen";
 import { startDirectChat } from "../../hooks/chats/chatWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 import { showErrorToast } from "../../libs/toast";
 
 export default function NewChatScreen({ navigation }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { groupChatFormSchema } from "../../../common/chats";
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
@@ -12,6 +11,7 @@ import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function NewGroupChatScreen({ navigation, route }) {
   const { t } = useTranslation();

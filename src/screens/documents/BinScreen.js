@@ -1,5 +1,4 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BIN_RETENTION_DAYS } from "../../../common/documents";
 import AppText from "../../components/AppText";
@@ -11,6 +10,7 @@ import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import { useDeletedDocuments, useDeletedFolders } from "../../hooks/documents/useDocuments";
 import useSearchText from "../../hooks/useSearchText";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function BinScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import FolderOpen from "lucide-react-native/icons/folder-open";
-import { useTranslation } from "react-i18next";
 import { isAccessError } from "../../api/errors";
 import DownloadButton from "../../components/media/DownloadButton";
 import FilePreview from "../../components/media/FilePreview";
@@ -11,6 +10,7 @@ import { getTitledFile } from "../../helpers/documents";
 import { useDocument } from "../../hooks/documents/useDocuments";
 import { useDocumentActions } from "../../hooks/documents/useMenuActions";
 import useOpenFolder from "../../hooks/documents/useOpenFolder";
+import useTranslation from "../../hooks/useTranslation";
 
 function HeaderButtons({ document }) {
   const { t } = useTranslation();

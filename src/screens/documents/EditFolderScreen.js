@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import FolderForm from "../../components/documents/FolderForm";
 import FolderState from "../../components/documents/FolderState";
 import Screen from "../../components/Screen";
 import useFolderTree from "../../hooks/documents/useFolderTree";
 import { useFolderForm } from "../../hooks/documents/useItemForm";
+import useTranslation from "../../hooks/useTranslation";
 
 function StoredFolderForm({ folder }) {
   const { form, submitForm } = useFolderForm(folder);

@@ -1,7 +1,6 @@
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import Trash from "lucide-react-native/icons/trash";
 import Upload from "lucide-react-native/icons/upload";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import FolderMenu from "../../components/documents/FolderMenu";
 import FolderState from "../../components/documents/FolderState";
@@ -19,6 +18,7 @@ import useLibraryFilters from "../../hooks/documents/useLibraryFilters";
 import { uploadDocuments } from "../../hooks/documents/writes";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 
 /** The folder in the route parameter `id`, or without one the top level. */
 export default function LibraryScreen({ navigation }) {

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import MoveForm from "../../components/documents/MoveForm";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { moveDocument } from "../../hooks/documents/moves";
 import { useDocument } from "../../hooks/documents/useDocuments";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function MoveDocumentScreen({ route }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import FolderState from "../../components/documents/FolderState";
 import MoveForm from "../../components/documents/MoveForm";
 import Screen from "../../components/Screen";
 import { moveFolder } from "../../hooks/documents/moves";
 import useFolderTree from "../../hooks/documents/useFolderTree";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function MoveFolderScreen({ route }) {
   const { t } = useTranslation();

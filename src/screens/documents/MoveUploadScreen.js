@@ -1,10 +1,10 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
-import { useTranslation } from "react-i18next";
 import MoveForm from "../../components/documents/MoveForm";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
 import { moveUpload } from "../../hooks/documents/moves";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 
 /** Chooses another folder for a refused upload, such as one whose folder was deleted. */
 export default function MoveUploadScreen({ route }) {

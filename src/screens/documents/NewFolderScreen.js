@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import FolderForm from "../../components/documents/FolderForm";
 import Screen from "../../components/Screen";
 import { useNewFolderForm } from "../../hooks/documents/useItemForm";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function NewFolderScreen({ route }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import ItemForm from "../../components/documents/ItemForm";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useDocument } from "../../hooks/documents/useDocuments";
 import { useDocumentForm } from "../../hooks/documents/useItemForm";
+import useTranslation from "../../hooks/useTranslation";
 
 function DocumentForm({ document }) {
   const { form, submitForm } = useDocumentForm(document);

@@ -1,5 +1,4 @@
 import Upload from "lucide-react-native/icons/upload";
-import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import UploadRow from "../../components/documents/UploadRow";
 import VersionRow from "../../components/documents/VersionRow";
@@ -13,6 +12,7 @@ import { uploadVersion } from "../../hooks/documents/actions";
 import { useDocument, useVersions } from "../../hooks/documents/useDocuments";
 import { useQueuedWrites } from "../../hooks/outbox/useQueuedWrites";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 
 function VersionList({ document }) {
   const { t } = useTranslation();

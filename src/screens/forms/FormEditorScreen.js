@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import FormEditor from "../../components/forms/FormEditor";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useFormDetail } from "../../hooks/forms/useForms";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
 import { useGroups } from "../../hooks/people/useGroups";
+import useTranslation from "../../hooks/useTranslation";
 
 function StoredFormEditor({ id, refusedWrite }) {
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import EntryAnswers from "../../components/forms/EntryAnswers";
 import EntryHandling from "../../components/forms/EntryHandling";
 import EntryStatePill from "../../components/forms/EntryStatePill";
@@ -11,6 +10,7 @@ import ScrollBody from "../../components/ScrollBody";
 import SectionLabel from "../../components/SectionLabel";
 import { useEntry } from "../../hooks/forms/useEntries";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function FormEntryScreen({ route }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Download from "lucide-react-native/icons/download";
 import Inbox from "lucide-react-native/icons/inbox";
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import FilterChips from "../../components/FilterChips";
 import EntryRow from "../../components/forms/EntryRow";
@@ -11,6 +10,7 @@ import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import { useEntries, useOwnedForms } from "../../hooks/forms/useEntries";
 import { exportEntries } from "../../hooks/forms/useFormActions";
+import useTranslation from "../../hooks/useTranslation";
 
 const ALL = "all";
 

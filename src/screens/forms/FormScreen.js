@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import EntryForm from "../../components/forms/EntryForm";
 import FormMenu from "../../components/forms/FormMenu";
 import QueuedWriteList from "../../components/outbox/QueuedWriteList";
@@ -9,6 +8,7 @@ import ScrollBody from "../../components/ScrollBody";
 import { FORM_CHANGE_KIND } from "../../hooks/forms/formWrites";
 import { useFormDetail } from "../../hooks/forms/useForms";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 
 function FormBody({ latestForm, writeId }) {
   const refusedWrite = useQueuedWrite(writeId);

@@ -1,11 +1,11 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import FilterChips from "../../components/FilterChips";
 import FloatingButton from "../../components/FloatingButton";
 import FormList from "../../components/forms/FormList";
 import SentEntryList from "../../components/forms/SentEntryList";
 import Screen from "../../components/Screen";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function FormsScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -9,7 +9,6 @@ import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import Settings from "lucide-react-native/icons/settings";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Users from "lucide-react-native/icons/users";
-import { useTranslation } from "react-i18next";
 import MenuRow from "../../components/MenuRow";
 import MenuSection from "../../components/MenuSection";
 import OutboxRow from "../../components/more/OutboxRow";
@@ -21,6 +20,7 @@ import useSignOut from "../../hooks/auth/useSignOut";
 import useUnhandledEntryCount from "../../hooks/forms/useUnhandledEntryCount";
 import { useCurrentUser, useHasRole } from "../../hooks/people/useCurrentUser";
 import useOpenSurveyCount from "../../hooks/surveys/useOpenSurveyCount";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();

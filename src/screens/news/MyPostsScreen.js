@@ -1,6 +1,5 @@
 import Files from "lucide-react-native/icons/files";
 import PenLine from "lucide-react-native/icons/pen-line";
-import { useTranslation } from "react-i18next";
 import { POST_STATES } from "../../../common/news";
 import EmptyState from "../../components/EmptyState";
 import FilterChips from "../../components/FilterChips";
@@ -10,6 +9,7 @@ import QueuedPosts from "../../components/news/QueuedPosts";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import { useEditorialPosts } from "../../hooks/news/usePosts";
+import useTranslation from "../../hooks/useTranslation";
 
 const renderPost = (post) => <EditorialPostRow post={post} />;
 

@@ -1,6 +1,5 @@
 import Files from "lucide-react-native/icons/files";
 import PenLine from "lucide-react-native/icons/pen-line";
-import { useTranslation } from "react-i18next";
 import FilterChips from "../../components/FilterChips";
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
 import IconButton from "../../components/IconButton";
@@ -9,6 +8,7 @@ import NotificationBell from "../../components/notifications/NotificationBell";
 import Screen from "../../components/Screen";
 import useChannels from "../../hooks/news/useChannels";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 
 const ALL_CHANNELS = "all";
 

@@ -1,5 +1,4 @@
 import Lock from "lucide-react-native/icons/lock";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import LoadingState from "../../components/LoadingState";
@@ -9,6 +8,7 @@ import Screen from "../../components/Screen";
 import useChannels from "../../hooks/news/useChannels";
 import useEditSession from "../../hooks/news/useEditSession";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function PostEditorScreen({ navigation, route }) {
   const { t } = useTranslation();

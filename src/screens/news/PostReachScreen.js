@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import AcknowledgementList from "../../components/news/AcknowledgementList";
 import ReachSummary from "../../components/news/ReachSummary";
 import QueryState from "../../components/QueryState";
@@ -6,6 +5,7 @@ import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import { usePost } from "../../hooks/news/usePosts";
 import { useReach } from "../../hooks/news/useReach";
+import useTranslation from "../../hooks/useTranslation";
 
 function renderReach(post, reach) {
   const summary = <ReachSummary post={post} reach={reach} />;

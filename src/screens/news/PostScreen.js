@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { isAccessError } from "../../api/errors";
 import PostMenu from "../../components/news/PostMenu";
 import PostThread from "../../components/news/PostThread";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { usePost } from "../../hooks/news/usePosts";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function PostScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import { useContext } from "react";
-import { useTranslation } from "react-i18next";
 import Notice from "../../components/Notice";
 import NoticeSettingsForm from "../../components/notifications/NoticeSettingsForm";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import { useNoticeSettings } from "../../hooks/notifications/useNoticeSettings";
+import useTranslation from "../../hooks/useTranslation";
 import { PushServiceContext } from "../../libs/pushService";
 
 export default function NoticeSettingsScreen() {

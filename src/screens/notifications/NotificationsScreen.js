@@ -1,6 +1,5 @@
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import NotificationRow from "../../components/notifications/NotificationRow";
@@ -12,6 +11,7 @@ import {
   useNotifications,
 } from "../../hooks/notifications/useNotifications";
 import useOpenEntity from "../../hooks/useOpenEntity";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function NotificationsScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import WritePanel from "../../components/outbox/WritePanel";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import { useUnsentWrites } from "../../hooks/outbox/useQueuedWrites";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function OutboxScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import PeopleSearchList from "../../components/people/PeopleSearchList";
 import Screen from "../../components/Screen";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function PeopleScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Avatar from "../../components/Avatar";
@@ -10,6 +9,7 @@ import ScrollBody from "../../components/ScrollBody";
 import StatusPill from "../../components/StatusPill";
 import { formatPersonName } from "../../helpers/format";
 import usePerson from "../../hooks/people/usePerson";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function PersonScreen({ route }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { getBaseLanguage } from "../../../common/languages";
 import WriteStatus from "../../components/outbox/WriteStatus";
 import DisplayNameForm from "../../components/people/DisplayNameForm";
@@ -10,6 +9,7 @@ import SwitchRow from "../../components/SwitchRow";
 import { LANGUAGE_OPTIONS } from "../../constants/languageOptions";
 import { updateProfile, useProfileWrites } from "../../hooks/people/profileWrites";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function ProfileScreen() {
   const { t } = useTranslation();

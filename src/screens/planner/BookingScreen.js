@@ -1,5 +1,4 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { useTranslation } from "react-i18next";
 import { canManageBooking } from "../../../common/planner";
 import IconButton from "../../components/IconButton";
 import BookingDetails from "../../components/planner/BookingDetails";
@@ -7,6 +6,7 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import usePlannerItem from "../../hooks/planner/usePlannerItem";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function BookingScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import EventForm from "../../components/planner/EventForm";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import usePlannerItem from "../../hooks/planner/usePlannerItem";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function EditEventScreen({ route }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { useTranslation } from "react-i18next";
 import { canManageEvent } from "../../../common/planner";
 import IconButton from "../../components/IconButton";
 import EventDetails from "../../components/planner/EventDetails";
@@ -7,6 +6,7 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import usePlannerItem from "../../hooks/planner/usePlannerItem";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function EventScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import BookingForm from "../../components/planner/BookingForm";
 import Screen from "../../components/Screen";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function NewBookingScreen({ route }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import EventForm from "../../components/planner/EventForm";
 import Screen from "../../components/Screen";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function NewEventScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Plus from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import FloatingButton from "../../components/FloatingButton";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
@@ -16,6 +15,7 @@ import { useHasRole } from "../../hooks/people/useCurrentUser";
 import useCalendarItems from "../../hooks/planner/useCalendarItems";
 import useCalendarRoute from "../../hooks/planner/useCalendarRoute";
 import useLayout from "../../hooks/useLayout";
+import useTranslation from "../../hooks/useTranslation";
 
 function NewEventButton({ onPress }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SEARCH_TYPES } from "../../../common/search";
 import EmptyState from "../../components/EmptyState";
@@ -14,6 +13,7 @@ import SearchField from "../../components/SearchField";
 import useSearchKeys from "../../hooks/search/useSearchKeys";
 import useIsOnline from "../../hooks/useIsOnline";
 import useSearchParameter from "../../hooks/useSearchParameter";
+import useTranslation from "../../hooks/useTranslation";
 
 const ALL_TYPES = "";
 

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import SurveyEditor from "../../components/surveys/SurveyEditor";
 import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
 import { useSurvey } from "../../hooks/surveys/useSurveys";
+import useTranslation from "../../hooks/useTranslation";
 
 function SurveyLoader({ id, children }) {
   return <QueryState query={useSurvey(id)}>{children}</QueryState>;

@@ -1,11 +1,11 @@
 import Download from "lucide-react-native/icons/download";
-import { useTranslation } from "react-i18next";
 import IconButton from "../../components/IconButton";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import SurveyResults from "../../components/surveys/SurveyResults";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import { useSurvey, useSurveyResults } from "../../hooks/surveys/useSurveys";
+import useTranslation from "../../hooks/useTranslation";
 import { downloadExport } from "../../libs/downloadExport";
 
 export default function SurveyResultsScreen({ route }) {

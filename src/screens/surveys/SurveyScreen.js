@@ -1,6 +1,5 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Notice from "../../components/Notice";
@@ -19,6 +18,7 @@ import { useQueuedWrite } from "../../hooks/outbox/useQueuedWrites";
 import { SURVEY_CHANGE_KIND } from "../../hooks/surveys/surveyWrites";
 import { useQueuedResponses, useSurvey } from "../../hooks/surveys/useSurveys";
 import useSurveyTranslation from "../../hooks/surveys/useSurveyTranslation";
+import useTranslation from "../../hooks/useTranslation";
 
 function SurveyBody({ survey, writeId, navigation }) {
   const { t } = useTranslation();

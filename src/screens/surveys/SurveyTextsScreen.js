@@ -1,5 +1,4 @@
 import MessageSquare from "lucide-react-native/icons/message-square";
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
 import Panel from "../../components/Panel";
@@ -7,6 +6,7 @@ import Screen from "../../components/Screen";
 import TextAnswer from "../../components/surveys/TextAnswer";
 import UserText from "../../components/UserText";
 import { useSurvey, useSurveyTexts } from "../../hooks/surveys/useSurveys";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function SurveyTextsScreen({ route }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import FilterChips from "../../components/FilterChips";
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
@@ -11,6 +10,7 @@ import SurveyCard from "../../components/surveys/SurveyCard";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import { SURVEY_CHANGE_KIND } from "../../hooks/surveys/surveyWrites";
 import { useQueuedResponses, useSurveys } from "../../hooks/surveys/useSurveys";
+import useTranslation from "../../hooks/useTranslation";
 
 const isSurveyChange = (write) => write.kind === SURVEY_CHANGE_KIND;
 

@@ -10,13 +10,13 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Server from "lucide-react-native/icons/server";
 import Settings from "lucide-react-native/icons/settings";
 import UserRound from "lucide-react-native/icons/user-round";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import MenuSection from "../../components/MenuSection";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import PrivacyTopic from "../../components/trust/PrivacyTopic";
 import useDataExport from "../../hooks/trust/useDataExport";
+import useTranslation from "../../hooks/useTranslation";
 
 const TOPICS = [
   { icon: UserRound, titleKey: "people.profile", textKey: "privacy.profileText" },

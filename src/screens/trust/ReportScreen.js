@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import FormError from "../../components/FormError";
@@ -7,6 +6,7 @@ import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import ScrollBody from "../../components/ScrollBody";
 import useReportForm from "../../hooks/trust/useReportForm";
+import useTranslation from "../../hooks/useTranslation";
 
 export default function ReportScreen({ route }) {
   const { t } = useTranslation();

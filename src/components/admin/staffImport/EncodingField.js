@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../../hooks/useTranslation";
 import SelectField from "../../SelectField";
 
 // The hints name each language in itself, so they need no translation.

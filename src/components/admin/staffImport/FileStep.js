@@ -1,7 +1,7 @@
 import Download from "lucide-react-native/icons/download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
-import { useTranslation } from "react-i18next";
 import useStaffDownloads from "../../../hooks/admin/useStaffDownloads";
+import useTranslation from "../../../hooks/useTranslation";
 import AppText from "../../AppText";
 import Button from "../../Button";
 import EmptyState from "../../EmptyState";

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useStaffImport from "../../../hooks/admin/useStaffImport";
+import useTranslation from "../../../hooks/useTranslation";
 import LabelWithHint from "../../LabelWithHint";
 import AttachButton from "../../media/AttachButton";
 import Panel from "../../Panel";

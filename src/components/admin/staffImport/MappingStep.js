@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IMPORT_FIELDS } from "../../../../common/adminImport";
 import { describeImportProblem, formatFieldName } from "../../../helpers/adminText";
+import useTranslation from "../../../hooks/useTranslation";
 import Button from "../../Button";
 import Notice from "../../Notice";
 import Panel from "../../Panel";

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../../helpers/errorText";
 import { formatNumber } from "../../../helpers/format";
+import useTranslation from "../../../hooks/useTranslation";
 import AppText from "../../AppText";
 import Button from "../../Button";
 import FilterChips from "../../FilterChips";

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   describeImportProblem,
@@ -7,6 +6,7 @@ import {
   formatRole,
 } from "../../../helpers/adminText";
 import useLayout from "../../../hooks/useLayout";
+import useTranslation from "../../../hooks/useTranslation";
 import AppText from "../../AppText";
 import LabelWithHint from "../../LabelWithHint";
 import DataTable, { TextCell } from "../DataTable";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../../api/errors";
 import { describeError } from "../../../helpers/errorText";
+import useTranslation from "../../../hooks/useTranslation";
 import Button from "../../Button";
 import Notice from "../../Notice";
 import Panel from "../../Panel";

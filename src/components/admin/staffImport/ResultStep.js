@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../../hooks/useTranslation";
 import Button from "../../Button";
 import Notice from "../../Notice";
 import Panel from "../../Panel";

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { markAsLocal } from "../../../helpers/postForm";
 import useLayout from "../../../hooks/useLayout";
+import useTranslation from "../../../hooks/useTranslation";
 import Field from "../../Field";
 import AttachButton from "../../media/AttachButton";
 import LocalFileList from "../../media/LocalFileList";

@@ -1,11 +1,11 @@
 import { lazy, Suspense, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { isImage } from "../../../../common/media";
 import { findPeople } from "../../../hooks/people/findPeople";
 import useColors from "../../../hooks/useColors";
-import useDirection from "../../../hooks/useDirection";
+import useTranslation from "../../../hooks/useTranslation";
 import { loadImageUrl } from "../../../libs/news/imageUrl";
+import { reportUserInput } from "../../../libs/userInput";
 import Field from "../../Field";
 import LoadingState from "../../LoadingState";
 import AttachButton from "../../media/AttachButton";
@@ -22,11 +22,23 @@ const WEB_VIEW_OPTIONS = {
 };
 
 /** The editor as the trigger of an AttachButton: its toolbar calls `onPress` to pick pictures. */
-function EditorFrame({ editorRef, onPress, label: _label, isBusy: _isBusy, ...editorProps }) {
-  const { t } = useTranslation();
-  const direction = useDirection();
+function EditorFrame({
+  editorRef,
+  onPress,
+  onChange,
+  label: _label,
+  isBusy: _isBusy,
+  ...editorProps
+}) {
+  const { t, direction } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+
+  function handleChange(html) {
+    reportUserInput();
+    onChange(html);
+  }
+
   return (
     <View className="min-h-72 rounded-2xl border border-border">
       <Suspense fallback={<LoadingState />}>
@@ -37,6 +49,7 @@ function EditorFrame({ editorRef, onPress, label: _label, isBusy: _isBusy, ...ed
           contentCss={createRichTextCss(colors, fontScale)}
           direction={direction}
           labels={{ ...t("news.richText", { returnObjects: true }), done: t("common.done") }}
+          onChange={handleChange}
           onAddImage={onPress}
           {...editorProps}
         />

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../../hooks/useTranslation";
 import SelectField from "../../SelectField";
 
 export default function ChannelField({ channels, value, onChange, error }) {

@@ -1,11 +1,11 @@
 import { useRoute } from "@react-navigation/native";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { findPreviewError } from "../../../../common/newsInput";
 import { markAsLocal } from "../../../helpers/postForm";
 import usePostEditor from "../../../hooks/news/usePostEditor";
+import useTranslation from "../../../hooks/useTranslation";
 import FormField from "../../FormField";
 import DropZone from "../../media/DropZone";
 import PeopleField from "../../people/PeopleField";

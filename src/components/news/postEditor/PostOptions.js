@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getDefaultPinEnd } from "../../../helpers/postForm";
+import useTranslation from "../../../hooks/useTranslation";
 import DateTimeField from "../../DateTimeField";
 import FormField from "../../FormField";
 import SwitchRow from "../../SwitchRow";

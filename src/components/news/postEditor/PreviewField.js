@@ -1,11 +1,11 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { findPreviewError } from "../../../../common/newsInput";
 import { describeFieldError } from "../../../helpers/errorText";
 import { markAsLocal } from "../../../helpers/postForm";
+import useTranslation from "../../../hooks/useTranslation";
 import Field from "../../Field";
 import IconButton from "../../IconButton";
 import AttachButton from "../../media/AttachButton";

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate } from "../../../helpers/format";
+import useTranslation from "../../../hooks/useTranslation";
 import ActionBar from "../../ActionBar";
 import Button from "../../Button";
 import ScheduleSheet from "./ScheduleSheet";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeError } from "../../../helpers/errorText";
+import useTranslation from "../../../hooks/useTranslation";
 import { confirmAction } from "../../../libs/confirmation";
 import Button from "../../Button";
 import Notice from "../../Notice";

@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../../hooks/useTranslation";
 import StatusPill from "../../StatusPill";
 
 /** Whether the server has the latest save of `editor`, a result of `usePostEditor`. */

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import useTranslation from "../../../hooks/useTranslation";
 import Button from "../../Button";
 import DateTimeField from "../../DateTimeField";
 import Sheet from "../../Sheet";
