@@ -5,10 +5,9 @@ import { TextInput } from "react-native";
 const COMPOSITION_KEY_CODE = 229;
 
 function fitHeight(textArea) {
-  // A hidden screen measures 0.
-  if (!textArea?.offsetParent) return;
   textArea.style.height = "auto";
-  textArea.style.height = `${textArea.scrollHeight}px`;
+  // Measuring forces a layout, which would delay the message that has just been sent.
+  if (textArea.value !== "") textArea.style.height = `${textArea.scrollHeight}px`;
 }
 
 /** `onKeyCommand(key)` returns true when it has handled the key. */
