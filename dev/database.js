@@ -30,11 +30,12 @@ export function getDatabaseUrl(name) {
   return url.href;
 }
 
-/** Creates the database `name` unless it exists. */
-export async function createDatabase(name) {
+/** Creates the database `name` as a copy of `templateName`, unless it exists. */
+export async function createDatabase(name, templateName = "template0") {
   try {
     await runStatement(
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8'
+       TEMPLATE ${pg.escapeIdentifier(templateName)}`,
     );
   } catch (error) {
     if (error.code !== DUPLICATE_DATABASE) throw error;

@@ -23,7 +23,8 @@ const ERROR_LEVEL = 50;
 
 /**
  * Starts the real server on a new database, with a company and no users. `settings` overrides
- * settings, `hasCompany: false` leaves the database empty, and other options are passed as services.
+ * settings, and its `databaseUrl` replaces the new database. `hasCompany: false` omits the company,
+ * and other options are passed as services.
  */
 export async function startTestServer({
   settings: overrides,
@@ -32,9 +33,12 @@ export async function startTestServer({
   mailSender = createStandInMailSender(),
   ...services
 } = {}) {
-  const testDatabase = await createTestDatabase();
+  // test/run.js provides the template. Without one, the server migrates an empty database.
+  const testDatabase = overrides?.databaseUrl
+    ? undefined
+    : await createTestDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const settings = {
-    databaseUrl: testDatabase.url,
+    databaseUrl: testDatabase?.url,
     host: "127.0.0.1",
     port: 0,
     mediaDirectory: await mkdtemp(path.join(tmpdir(), "everyhand-media-")),
@@ -115,7 +119,7 @@ export async function startTestServer({
     },
     async stop() {
       await server.stop();
-      await testDatabase.drop();
+      await testDatabase?.drop();
       await rm(settings.mediaDirectory, { recursive: true, force: true });
     },
   };
