@@ -15,16 +15,22 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
+// Reading a global is slow in Jest's sandbox, and React reads these for each element.
+const INJECTED_GLOBALS = ["Array", "Error", "Map", "Math", "Object", "Set", "String"];
+
 function createProject(platform) {
+  const caller = { name: "metro", bundler: "metro", engine: "hermes", platform };
+  const transformer = ["<rootDir>/test/native/support/transformer.cjs", { caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/native"],
     testMatch: ["**/*.test.js"],
     setupFilesAfterEnv: ["<rootDir>/test/native/support/setup.js"],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transform: {
-      "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }],
-      "\\.mjs$": "babel-jest",
+      "\\.[jt]sx?$": transformer,
+      "\\.mjs$": transformer,
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
     moduleNameMapper: {

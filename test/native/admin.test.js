@@ -13,8 +13,6 @@ import {
 } from "./support/app";
 import { stubDocumentPicker } from "./support/deviceFiles";
 
-jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
-
 async function openConsole(path) {
   const admin = await createUser({ role: "admin" });
   await renderApp({ user: admin, path });

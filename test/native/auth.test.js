@@ -14,8 +14,6 @@ import {
   takeMail,
 } from "./support/app";
 
-jest.mock("expo-device", () => ({ modelName: "Pixel 8" }));
-
 async function signIn(user, password = TEST_PASSWORD) {
   await renderApp();
   await fillField("Username", user.username);

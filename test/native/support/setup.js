@@ -1,6 +1,7 @@
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
+import "./renderOverhead";
 import "./mocks/datePicker";
 import "./mocks/platform";
 import "./mocks/webView";

@@ -1,4 +1,4 @@
-// Stand-ins for the native modules that pick, convert, store, show and share files.
+// Stand-ins for the native modules that pick, convert, store, show, print and share files.
 
 import { File as NodeFile } from "node:buffer";
 import { File, rootDirectory } from "./fileSystem";
@@ -16,6 +16,7 @@ global.FormData = class extends Map {
 };
 
 jest.mock("expo-file-system", () => require("./fileSystem"));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-document-picker", () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),

@@ -39,6 +39,7 @@ jest.mock("expo-secure-store", () => {
   };
 });
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-device", () => ({ modelName: "Pixel 8" }));
 jest.mock("expo-linking", () => ({ getLinkingURL: jest.fn(() => null), openURL: jest.fn() }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock("expo-image", () => ({
