@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { chromium } from "playwright-core";
-import { CONTEXT_POOL_ARGUMENTS, createContextPool } from "./contextPool.js";
 import { TEST_PASSWORD } from "./testPassword.js";
 
 export const VIEWPORTS = {
@@ -28,41 +27,16 @@ function findChromium() {
   return executablePath;
 }
 
-/**
- * Launches Chromium for the built web app on `server`. With `reusesContexts`, pages without context
- * options take their context from a pool.
- */
-export async function launchBrowser(server, { reusesContexts = false } = {}) {
+/** Launches Chromium for the built web app on `server`. */
+export async function launchBrowser(server) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ["--disable-gpu", "--disable-quic", ...(reusesContexts ? CONTEXT_POOL_ARGUMENTS : [])],
+    args: ["--disable-gpu", "--disable-quic"],
   });
   const pageErrors = [];
-  const contextPool = createContextPool(server.url, createContext);
-  const unpooledContexts = [];
-
-  async function createContext(contextOptions) {
-    const context = await browser.newContext({
-      locale: "en-GB",
-      timezoneId: "Europe/Berlin",
-      serviceWorkers: "block",
-      viewport: VIEWPORTS.phone,
-      ...contextOptions,
-    });
-    context.on("weberror", (webError) => pageErrors.push(webError.error().stack));
-    return context;
-  }
-
-  async function acquireContext(contextOptions) {
-    const hasOptions = Object.keys(contextOptions).length > 0;
-    if (reusesContexts && !hasOptions) return contextPool.acquireContext();
-    const context = await createContext(contextOptions);
-    unpooledContexts.push(context);
-    return context;
-  }
 
   /**
-   * Opens `path`, relative to /app/, in an empty profile that is signed in as `user` if one is given.
+   * Opens `path`, relative to /app/, in a new profile that is signed in as `user` if one is given.
    * Other options are those of Playwright's `newContext`; an offline reload needs
    * `serviceWorkers: "allow"`.
    */
@@ -72,22 +46,27 @@ export async function launchBrowser(server, { reusesContexts = false } = {}) {
     viewport = "phone",
     ...contextOptions
   } = {}) {
-    const context = await acquireContext(contextOptions);
+    const context = await browser.newContext({
+      viewport: VIEWPORTS[viewport],
+      locale: "en-GB",
+      timezoneId: "Europe/Berlin",
+      serviceWorkers: "block",
+      ...contextOptions,
+    });
+    context.on("weberror", (webError) => pageErrors.push(webError.error().stack));
     if (user) {
       await context.addCookies([
         { name: "everyhand_session", value: user.token, url: server.url, httpOnly: true },
       ]);
     }
     const page = await context.newPage();
-    await page.setViewportSize(VIEWPORTS[viewport]);
     await page.goto(`${server.url}/app/${appPath}`);
     return page;
   }
 
   /** Closes every page, and fails if one of them had an uncaught error. */
   async function closePages() {
-    await Promise.all(unpooledContexts.splice(0).map((context) => context.close()));
-    await contextPool.releaseContexts();
+    await Promise.all(browser.contexts().map((context) => context.close()));
     assert.deepEqual(pageErrors.splice(0), []);
   }
 

@@ -3,12 +3,9 @@
 
 import { describe } from "node:test";
 import { pathToFileURL } from "node:url";
-import { runWithProcessCleanup } from "./processCleanup.js";
 
-await runWithProcessCleanup(async () => {
-  for (const filePath of process.argv.slice(2)) {
-    // The suite confines the file's top-level hooks to its own tests. A file starts its server on
-    // import, so the next import waits until this suite has ended.
-    await describe(filePath, () => import(pathToFileURL(filePath)));
-  }
-});
+for (const filePath of process.argv.slice(2)) {
+  // The suite confines the file's top-level hooks to its own tests. A file starts its server on
+  // import, so the next import waits until this suite has ended.
+  await describe(filePath, () => import(pathToFileURL(filePath)));
+}
