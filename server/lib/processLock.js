@@ -74,24 +74,26 @@ async function listLockHolderPids(database) {
   const { rows } = await database.queryRaw(
     `SELECT pid FROM pg_locks
      WHERE locktype = 'advisory' AND objid = $1 AND granted
-       AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
+       AND database = (SELECT oid FROM pg_database WHERE datname = current_database())
+     ORDER BY pid`,
     [LOCK_IDS.serverProcess],
   );
   return rows.map((row) => row.pid);
 }
 
 /**
- * Awaits `handleLoss()` whenever a server process, this one included, has exited or lost its
- * database connection. Resolves to a function that stops watching.
+ * Awaits `handleChange()` whenever a server process, this one included, has lost or taken its lock.
+ * Taking counts because a process serves requests while it waits to take its lock again: if it dies
+ * then, its restart is the only sign. Resolves to a function that stops watching.
  */
-export async function watchProcessLocks(database, logger, handleLoss) {
+export async function watchProcessLocks(database, logger, handleChange) {
   let previousPids = await listLockHolderPids(database);
 
   async function checkLockHolders() {
     const pids = await listLockHolderPids(database);
-    const isLockLost = previousPids.some((pid) => !pids.includes(pid));
+    const hasChanged = pids.join() !== previousPids.join();
     previousPids = pids;
-    if (isLockLost) await handleLoss();
+    if (hasChanged) await handleChange();
   }
 
   return startInterval(checkLockHolders, WATCH_INTERVAL_MS, (error) =>

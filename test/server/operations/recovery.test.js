@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import pg from "pg";
+import { connectDatabase } from "../../../server/lib/database.js";
 import { LEASE_SECONDS } from "../../../server/lib/jobLeases.js";
-import { terminateServerConnections } from "../../support/database.js";
+import { holdProcessLock, watchProcessLocks } from "../../../server/lib/processLock.js";
+import { createTestDatabase, terminateServerConnections } from "../../support/database.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { createConversation, sendMessage } from "../chats/fixtures.js";
@@ -86,4 +88,17 @@ test("after a database outage a socket follows a chat that it joined unannounced
   await sendMessage(sender, chat, "Welcome");
 
   assert.equal((await waitForEvent("message.new")).text, "Welcome");
+});
+
+test("the lock watcher reports a process that takes its lock", async (context) => {
+  const { url: databaseUrl, drop } = await createTestDatabase();
+  const { logger } = server.services;
+  const database = connectDatabase(databaseUrl, logger);
+  const handleChange = context.mock.fn();
+  const stopWatching = await watchProcessLocks(database, logger, handleChange);
+  const releaseLock = await holdProcessLock({ databaseUrl }, logger);
+  for (const cleanup of [stopWatching, releaseLock, database.close, drop])
+    context.after(() => cleanup());
+
+  assert.equal(await waitUntil(() => handleChange.mock.callCount()), 1);
 });
