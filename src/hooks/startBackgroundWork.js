@@ -15,9 +15,15 @@ import surveys from "./surveys/background";
  * What each area does while none of its screens is open:
  * - `socketEvents`: listeners by event name.
  * - `writeHandlers`: `{ send?(write, signal), onSent?(result, write) }` by write kind.
+ * - `onChange(queryKey)`: updates the offline copy after a `changed` event.
  * - `sync()`: fills the offline copy after each connect.
  */
 const AREAS = [news, chats, notifications, planner, documents, surveys, forms, people];
+
+async function handleChange(change) {
+  await invalidateChangedQueries(change);
+  if (socket.connected) AREAS.forEach((area) => area.onChange?.(change.queryKey));
+}
 
 async function syncAreas() {
   // Events emitted while the socket was down are lost, so any cached query may be stale.
@@ -35,7 +41,7 @@ export default function startBackgroundWork() {
     ["connect", checkForRelease],
     ["connect", syncAreas],
     ["resync", syncAreas],
-    ["changed", invalidateChangedQueries],
+    ["changed", handleChange],
     ...AREAS.flatMap((area) => Object.entries(area.socketEvents ?? {})),
   ];
   for (const [name, listener] of listeners) socket.on(name, listener);

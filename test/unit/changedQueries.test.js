@@ -23,11 +23,12 @@ test("a change without maxDelayMs refetches at once", (context) => {
   assert.equal(fetches.callCount(), 1);
 });
 
-test("a change with maxDelayMs refetches within that time", (context) => {
+test("a change with maxDelayMs refetches within that time", async (context) => {
   const fetches = observeQuery(context);
-  invalidateChangedQueries({ queryKey, maxDelayMs: 4000 });
+  const invalidation = invalidateChangedQueries({ queryKey, maxDelayMs: 4000 });
   assert.equal(fetches.callCount(), 0);
   context.mock.timers.tick(4000);
+  await invalidation;
   assert.equal(fetches.callCount(), 1);
 });
 

@@ -5,10 +5,8 @@ import { formsQuery } from "./useForms";
 const syncForms = () => queryClient.prefetchInfiniteQuery(formsQuery);
 
 export default {
-  socketEvents: {
-    changed({ queryKey }) {
-      if (queryKey[0] === "forms") syncForms();
-    },
+  onChange(queryKey) {
+    if (queryKey[0] === "forms") syncForms();
   },
   async sync() {
     await syncForms();

@@ -16,10 +16,8 @@ async function sendResponse(write, signal) {
 }
 
 export default {
-  socketEvents: {
-    changed({ queryKey }) {
-      if (queryKey[0] === "surveys") syncOpenSurveys();
-    },
+  onChange(queryKey) {
+    if (queryKey[0] === "surveys") syncOpenSurveys();
   },
   writeHandlers: { [RESPONSE_KIND]: { send: sendResponse } },
   sync: syncOpenSurveys,
