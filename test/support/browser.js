@@ -28,10 +28,10 @@ function findChromium() {
 }
 
 /** Launches Chromium for the built web app on `server`. */
-export async function launchBrowser(server) {
+export async function launchBrowser(server, extraArguments = []) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ["--disable-gpu", "--disable-quic"],
+    args: ["--disable-gpu", "--disable-quic", ...extraArguments],
   });
   const pageErrors = [];
 
