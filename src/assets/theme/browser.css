@@ -8,6 +8,16 @@ body {
   text-rendering: geometricPrecision;
 }
 
+/*
+ * Sizes each Text, which react-native-web gives dir="auto", as Yoga does on phones. By default CSS
+ * keeps a flex item as wide as its longest word, which then overflows instead of breaking.
+ */
+:where([dir="auto"]:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* Manrope-Bold is bold by name only, so the system font that draws Arabic needs the weight. */
 .font-strong:lang(ar) {
   font-family: Manrope-Bold, system-ui, "Noto Sans Arabic", sans-serif;
