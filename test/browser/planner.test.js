@@ -5,6 +5,7 @@ import {
   createBooking,
   createEvent,
   createResource,
+  FUTURE_DAY,
   insertDenseMonth,
 } from "../server/planner/fixtures.js";
 import {
@@ -148,6 +149,17 @@ test("a month with 2,000 bookings counts them all and scrolls to a day's last", 
   await findText(page, "08:00–09:00").first().hover();
   await page.mouse.wheel(0, 20_000);
   await expectText(page, "15:00–16:00");
+});
+
+test("overlapping bookings share one block in a phone's week, which lists them", async () => {
+  const user = await server.createUser();
+  for (const title of ["Audit", "Interview"]) {
+    await createBooking(user, await createResource(admin, { name: `${title} room` }), { title });
+  }
+  const page = await openPage({ user, path: `planner?view=week&day=${FUTURE_DAY}&filter=mine` });
+  await clickButton(page, "2 entries");
+  await expectText(page, "Audit");
+  await expectText(page, "Interview");
 });
 
 test("an editor's new event appears in the open planner of its audience", async () => {

@@ -38,7 +38,7 @@ function checkLayouts(check) {
   const quarters = fc.tuple(fc.nat(300), fc.integer({ min: 1, max: 90 }));
   const property = fc.property(
     fc.array(quarters, { maxLength: 40, size: "max" }),
-    fc.integer({ min: 2, max: 5 }),
+    fc.integer({ min: 1, max: 5 }),
     (rows, limit) => check(rows.map(buildItem), limit),
   );
   fc.assert(property, { seed: 1 });

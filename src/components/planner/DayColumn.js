@@ -10,8 +10,14 @@ import Touchable from "../Touchable";
 import TimeBlock from "./TimeBlock";
 import { getMinuteOffset, HOUR_HEIGHT, HOURS } from "./timeScale";
 
-const MIN_BLOCK_WIDTH = 56;
-const MIN_COLUMN_COUNT = 2;
+const READABLE_BLOCK_WIDTH = 56;
+const MIN_TARGET_WIDTH = 44;
+
+/** One column where `dayWidth` has no room for two targets, so overlapping items share a block. */
+function getMaxColumnCount(dayWidth) {
+  if (dayWidth < 2 * MIN_TARGET_WIDTH) return 1;
+  return Math.max(Math.floor(dayWidth / READABLE_BLOCK_WIDTH), 2);
+}
 
 function CurrentTimeLine() {
   const top = getMinuteOffset(useCurrentMinute());
@@ -29,7 +35,7 @@ function CurrentTimeLine() {
 /** One day of the time grid: a slot for each hour, under the blocks of `items`. */
 export default function DayColumn({ day, items, width, isToday, onPressSlot, onListItems }) {
   const { t } = useTranslation();
-  const maxColumnCount = Math.max(Math.floor(width / MIN_BLOCK_WIDTH), MIN_COLUMN_COUNT);
+  const maxColumnCount = getMaxColumnCount(width);
   const blocks = useMemo(
     () => layoutBlocks(items, day, maxColumnCount),
     [items, day, maxColumnCount],

@@ -1,7 +1,10 @@
+import Layers from "lucide-react-native/icons/layers";
+import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 import { formatNumber } from "../../helpers/format";
 import { formatTimeRange, formatWriteState, getItemLocation } from "../../helpers/planner/text";
 import useTranslation from "../../hooks/useTranslation";
+import Icon from "../Icon";
 import Touchable from "../Touchable";
 import GridText from "./GridText";
 import ItemTile from "./ItemTile";
@@ -51,9 +54,27 @@ function BlockText({ item, tone, width, height }) {
   );
 }
 
+/** `isRemainder` is true if other blocks of the same overlap are shown beside this one. */
+function CountTile({ count, isRemainder, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={
+        isRemainder ? t("planner.more", { number: count }) : t("planner.itemCount", { count })
+      }
+      className="flex-1 overflow-hidden rounded-md bg-border py-1"
+      onPress={onPress}
+    >
+      <View className="flex-row items-center justify-center gap-0.5">
+        <Icon icon={isRemainder ? Plus : Layers} tone="content" size={13} />
+        <GridText variant="tag">{formatNumber(count)}</GridText>
+      </View>
+    </Touchable>
+  );
+}
+
 /** A block of `layoutBlocks`. One with several items shows their number and lists them on press. */
 export default function TimeBlock({ block, dayWidth, onListItems }) {
-  const { t } = useTranslation();
   const { items, startMinute, endMinute, columnIndex, columnCount } = block;
   const position = {
     top: getMinuteOffset(startMinute),
@@ -75,15 +96,11 @@ export default function TimeBlock({ block, dayWidth, onListItems }) {
           )}
         </ItemTile>
       ) : (
-        <Touchable
-          aria-label={t("planner.more", { number: items.length })}
-          className="flex-1 overflow-hidden rounded-md bg-border py-0.5"
+        <CountTile
+          count={items.length}
+          isRemainder={columnCount > 1}
           onPress={() => onListItems(items)}
-        >
-          <GridText variant="tag" align="center" numberOfLines={2}>
-            {`+ ${formatNumber(items.length)}`}
-          </GridText>
-        </Touchable>
+        />
       )}
     </View>
   );
