@@ -5,6 +5,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { Platform } from "react-native";
+import { parseInputValue } from "../helpers/dateInput";
 import { formatDate } from "../helpers/format";
 import useTranslation from "../hooks/useTranslation";
 import { getLocale } from "../libs/i18n";
@@ -16,17 +17,12 @@ import Sheet from "./Sheet";
 const VALUE_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
 const IOS_DISPLAYS = { date: "inline", time: "spinner" };
 
-function parseValue(mode, value) {
-  if (!value) return new Date();
-  return dayjs(mode === "time" ? `2000-01-01T${value}` : value).toDate();
-}
-
 /** The system's picker for a `mode` of "date" ("YYYY-MM-DD") or "time" ("HH:mm"); null is empty. */
 export default function DateInput({ mode, label, value, onChange, hasError, disabled }) {
   const { t } = useTranslation();
   const colors = useColors();
   const [pickerDate, setPickerDate] = useState(null);
-  const date = parseValue(mode, value);
+  const date = value ? parseInputValue(mode, value) : new Date();
 
   function commitDate(pickedDate) {
     setPickerDate(null);

@@ -1,7 +1,34 @@
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
 import { useEffect, useRef } from "react";
 import { joinClasses } from "../helpers/classNames";
+import { parseInputValue } from "../helpers/dateInput";
+import { formatDate } from "../helpers/format";
+import AppText from "./AppText";
+import Icon from "./Icon";
 
 const DATE_LIMITS = { min: "1900-01-01", max: "9999-12-31" };
+
+/** Covers the input until it has the focus, because browsers ignore the page's language in it. */
+function FormattedValue({ mode, value, disabled, onOpenPicker }) {
+  return (
+    <div
+      aria-hidden
+      className="pointer-events-none absolute inset-px flex items-center rounded-full bg-field ps-4 peer-focus-within:hidden"
+    >
+      <AppText tone={disabled ? "muted" : "content"} numberOfLines={1} className="flex-1">
+        {value && formatDate(parseInputValue(mode, value), mode)}
+      </AppText>
+      {/* The browser's language sets the side of its own button, which may not lie under this icon. */}
+      <div
+        className="pointer-events-auto flex h-full cursor-pointer items-center pe-3 ps-1"
+        onClick={onOpenPicker}
+      >
+        <Icon icon={mode === "time" ? Clock : Calendar} tone="muted" size={18} />
+      </div>
+    </div>
+  );
+}
 
 export default function DateInput({ mode, label, value, onChange, hasError, disabled }) {
   const inputRef = useRef(null);
@@ -19,25 +46,38 @@ export default function DateInput({ mode, label, value, onChange, hasError, disa
     onChange(target.value || null);
   }
 
+  function openPicker() {
+    inputRef.current.focus();
+    inputRef.current.showPicker?.();
+  }
+
   function handleBlur({ target }) {
     isTypedValue.current = false;
     target.value = value ?? "";
   }
 
   return (
-    <input
-      ref={inputRef}
-      type={mode}
-      aria-label={label}
-      aria-invalid={hasError}
-      disabled={disabled}
-      {...(mode === "date" && DATE_LIMITS)}
-      onChange={handleChange}
-      onBlur={handleBlur}
-      className={joinClasses(
-        "h-12 w-full min-w-0 rounded-full border bg-field px-3 font-regular text-[16px] text-content disabled:opacity-50",
-        hasError ? "border-danger" : "border-border",
-      )}
-    />
+    <div className="relative flex">
+      <input
+        ref={inputRef}
+        type={mode}
+        aria-label={label}
+        aria-invalid={hasError}
+        disabled={disabled}
+        {...(mode === "date" && DATE_LIMITS)}
+        onChange={handleChange}
+        onBlur={handleBlur}
+        className={joinClasses(
+          "peer h-12 w-full min-w-0 rounded-full border bg-field px-3 font-regular text-[16px] text-content disabled:opacity-50",
+          hasError ? "border-danger" : "border-border",
+        )}
+      />
+      <FormattedValue
+        mode={mode}
+        value={value}
+        disabled={disabled}
+        onOpenPicker={disabled ? undefined : openPicker}
+      />
+    </div>
   );
 }

@@ -37,8 +37,8 @@ export default function DateTimeField({
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <View className="flex-row gap-2">
-        <View className="flex-[6]">{renderInput("date", t("common.dateOf", { label }))}</View>
-        <View className="flex-[5]">{renderInput("time", t("common.timeOf", { label }))}</View>
+        <View className="flex-[4]">{renderInput("date", t("common.dateOf", { label }))}</View>
+        <View className="flex-[3]">{renderInput("time", t("common.timeOf", { label }))}</View>
       </View>
     </Field>
   );

@@ -97,3 +97,11 @@ test("a welcome letter fits one page in every language", async () => {
   const pdf = await letters.pdf({ format: "Letter" });
   assert.equal(pdf.toString("latin1").match(/\/Type \/Page\b/g).length, LANGUAGE_CODES.length);
 });
+
+test("a date field shows its value in the interface language, not the browser's", async () => {
+  const page = await openInLanguage("de", "bookings/new");
+  const dateInput = page.locator("input[type=date]").last();
+  await dateInput.fill("2099-12-28");
+  await dateInput.blur();
+  await expectText(page, "28.12.2099");
+});

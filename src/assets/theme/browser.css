@@ -32,6 +32,11 @@ body input:focus-within {
   outline-offset: -2px;
 }
 
+/* The default margin clips "PM" in a narrow time input. */
+input::-webkit-calendar-picker-indicator {
+  margin-inline-start: 0;
+}
+
 body .bg-brand:focus-visible {
   outline-offset: 2px;
 }
