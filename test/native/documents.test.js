@@ -101,7 +101,7 @@ test("an editor moves a document", async () => {
   await renderApp({ user: editor, path: `documents/${document.id}/move` });
   await pressButton("Drills");
   await pressButton("Move here");
-  await expectText(/^Drills · Today/);
+  await expectText(/^Today · Drills/);
 });
 
 test("a folder's own subfolders are not offered as its destination", async () => {

@@ -19,8 +19,8 @@ function DocumentRow({ document, folderName }) {
       file={getTitledFile(document)}
       title={document.title}
       details={[
-        folderName,
         formatDay(document.updatedAt, today),
+        folderName,
         formatFileSize(document.file.sizeBytes),
         document.version > 1 && t("documents.version", { number: document.version }),
       ]}

@@ -38,7 +38,7 @@ export default function EditorialPostRow({ post }) {
           </View>
           <LabelWithHint
             label={post.title}
-            hint={joinDetails(post.channelName, time)}
+            hint={joinDetails(time, post.channelName)}
             numberOfLines={2}
           />
         </Touchable>

@@ -12,7 +12,7 @@ export default function PostByline({ post }) {
       <Avatar person={post.author} />
       <LabelWithHint
         label={formatPersonName(post.author)}
-        hint={joinDetails(post.channelName, formatTimestamp(timestamp, today))}
+        hint={joinDetails(formatTimestamp(timestamp, today), post.channelName)}
         numberOfLines={2}
       />
     </View>
