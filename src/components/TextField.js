@@ -38,7 +38,7 @@ export default function TextField({
           placeholderTextColor={colors.muted}
           className={joinClasses(
             "border bg-field font-regular text-[16px] text-content",
-            multiline ? "min-h-28 rounded-3xl py-3" : "min-h-12 rounded-full",
+            multiline ? "min-h-28 rounded-3xl py-3" : "min-h-12 rounded-full web:text-ellipsis",
             error ? "border-danger" : "border-border",
           )}
           style={{

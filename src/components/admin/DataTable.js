@@ -22,7 +22,7 @@ export function LinkCell({ label, hint, onPress, children }) {
   return (
     <Touchable className="min-h-12 flex-row items-center gap-3 rounded-xl" onPress={onPress}>
       {children}
-      <LabelWithHint label={label} hint={hint} numberOfLines={1} />
+      <LabelWithHint label={label} hint={hint} numberOfLines={2} numberOfHintLines={1} />
     </Touchable>
   );
 }

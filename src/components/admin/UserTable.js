@@ -73,6 +73,7 @@ export default function UserTable({ groupId, addLabel, onAdd }) {
     },
     {
       title: t("people.count", { count: userCount }),
+      flex: 1.5,
       renderCell: (user) => <UserCell user={user} />,
     },
     {

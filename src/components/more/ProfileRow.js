@@ -12,7 +12,12 @@ export default function ProfileRow({ onPress }) {
   return (
     <Touchable className="flex-row items-center gap-3 rounded-2xl bg-surface p-4" onPress={onPress}>
       <Avatar person={user} size={56} />
-      <LabelWithHint variant="heading" label={user.displayName} hint={t("more.profileHint")} />
+      <LabelWithHint
+        variant="heading"
+        label={user.displayName}
+        hint={t("more.profileHint")}
+        numberOfLines={2}
+      />
       <Icon icon={ChevronRight} tone="muted" size={18} isDirectional />
     </Touchable>
   );

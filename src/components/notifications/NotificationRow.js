@@ -27,6 +27,7 @@ export default function NotificationRow({ notification, onPress }) {
       <LabelWithHint
         label={describeNotification(notification)}
         hint={title}
+        numberOfHintLines={2}
         variant={isUnread ? "strong" : "body"}
       />
       <View className="items-end gap-2">
