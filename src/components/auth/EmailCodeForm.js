@@ -1,6 +1,7 @@
 import { useEmailCodeForm } from "../../hooks/auth/recoveryEmail";
 import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import FormError from "../FormError";
 import Notice from "../Notice";
 import CodeField from "./CodeField";
@@ -13,12 +14,14 @@ export default function EmailCodeForm({ email, onRequestNewCode }) {
       <Notice message={t("email.codeSent", { email })} />
       <CodeField form={form} onSubmitEditing={submitForm} />
       <FormError form={form} />
-      <Button
-        label={t("email.confirm")}
-        isBusy={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
-      <Button variant="secondary" label={t("auth.requestNewCode")} onPress={onRequestNewCode} />
+      <ButtonRow>
+        <Button
+          label={t("email.confirm")}
+          isBusy={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+        <Button variant="secondary" label={t("auth.requestNewCode")} onPress={onRequestNewCode} />
+      </ButtonRow>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import IconTile from "../IconTile";
 import LabelWithHint from "../LabelWithHint";
 import EmailCodeForm from "./EmailCodeForm";
@@ -18,12 +19,12 @@ export default function EmailSteps({ status: { email, isEmailConfirmed, pendingE
 
   if (isEditing || !hasRequestedCode) {
     return (
-      <>
-        <EmailForm key={email} email={pendingEmail ?? email ?? ""} onRequested={stopEditing} />
-        {hasRequestedCode && (
-          <Button variant="text" label={t("common.cancel")} onPress={stopEditing} />
-        )}
-      </>
+      <EmailForm
+        key={email}
+        email={pendingEmail ?? email ?? ""}
+        onRequested={stopEditing}
+        onCancel={hasRequestedCode ? stopEditing : undefined}
+      />
     );
   }
   if (pendingEmail) return <EmailCodeForm email={pendingEmail} onRequestNewCode={startEditing} />;
@@ -36,7 +37,9 @@ export default function EmailSteps({ status: { email, isEmailConfirmed, pendingE
         <IconTile icon={MailCheck} tone="success" />
         <LabelWithHint label={email} hint={t("email.confirmed")} />
       </View>
-      <Button variant="secondary" label={t("email.change")} onPress={startEditing} />
+      <ButtonRow>
+        <Button variant="secondary" label={t("email.change")} onPress={startEditing} />
+      </ButtonRow>
     </>
   );
 }

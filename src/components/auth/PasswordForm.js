@@ -6,7 +6,7 @@ import CurrentPasswordField from "./CurrentPasswordField";
 import NewPasswordField from "./NewPasswordField";
 
 /** Changes the password. It asks for the current one unless `currentPassword` is given. */
-export default function PasswordForm({ currentPassword, onChanged }) {
+export default function PasswordForm({ currentPassword, buttonClassName, onChanged }) {
   const { t } = useTranslation();
   const { form, submitForm } = usePasswordForm({ currentPassword, onChanged });
   return (
@@ -23,6 +23,7 @@ export default function PasswordForm({ currentPassword, onChanged }) {
       <Button
         label={t("auth.savePassword")}
         isBusy={form.formState.isSubmitting}
+        className={buttonClassName}
         onPress={submitForm}
       />
     </>

@@ -17,7 +17,7 @@ export default function ChangePasswordScreen({ navigation }) {
     <Screen isPlain title={t("auth.changePassword")}>
       <ScrollBody>
         <AppText tone="muted">{t("auth.changePasswordHint")}</AppText>
-        <PasswordForm onChanged={handleChanged} />
+        <PasswordForm buttonClassName="md:self-start" onChanged={handleChanged} />
       </ScrollBody>
     </Screen>
   );
