@@ -1,7 +1,7 @@
 import { MAX_CARD_MESSAGE_LENGTH } from "../../../common/cards";
 import { countCharacters } from "../../../common/text";
+import ActionBar from "../../components/ActionBar";
 import Button from "../../components/Button";
-import ButtonRow from "../../components/ButtonRow";
 import CardFace from "../../components/cards/CardFace";
 import DesignField from "../../components/cards/DesignField";
 import VisibilityField from "../../components/cards/VisibilityField";
@@ -49,15 +49,10 @@ export default function NewCardScreen({ route }) {
         <Field label={t("cards.preview")}>
           <CardFace card={previewCard} />
         </Field>
-        <FormError form={form} />
-        <ButtonRow>
-          <Button
-            label={t("cards.send")}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </ButtonRow>
       </ScrollBody>
+      <ActionBar notices={<FormError form={form} />}>
+        <Button label={t("cards.send")} isBusy={form.formState.isSubmitting} onPress={submitForm} />
+      </ActionBar>
     </Screen>
   );
 }
