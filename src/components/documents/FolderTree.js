@@ -24,16 +24,20 @@ export function TreeRow({ icon, label, depth = 0, isSelected, onPress, children 
       <Touchable
         aria-current={isSelected}
         accessibilityState={{ selected: isSelected }}
-        className={joinClasses("min-h-11 flex-1 flex-row items-center rounded-xl px-3", background)}
+        className={joinClasses(
+          "min-h-11 flex-1 flex-row items-center gap-2.5 rounded-xl px-3",
+          background,
+        )}
         onPress={onPress}
       >
-        <View style={{ width: depth * INDENT_WIDTH }} />
-        <Icon icon={icon} tone={isSelected ? "brand" : "muted"} size={18} />
+        <View style={{ marginStart: depth * INDENT_WIDTH }}>
+          <Icon icon={icon} tone={isSelected ? "brand" : "muted"} size={18} />
+        </View>
         <AppText
           variant={isSelected ? "strong" : "body"}
           tone={isSelected ? "brand" : "content"}
           numberOfLines={1}
-          className="ms-2.5 flex-1"
+          className="flex-1"
         >
           {label}
         </AppText>
