@@ -13,7 +13,7 @@ export default function EmptyState({ icon, title, hint, children }) {
         {title}
       </AppText>
       {Boolean(hint) && (
-        <AppText tone="muted" align="center" className="max-w-sm">
+        <AppText tone="muted" align="center" className="max-w-sm web:text-balance">
           {hint}
         </AppText>
       )}

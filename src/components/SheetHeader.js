@@ -8,7 +8,13 @@ export default function SheetHeader({ title, onClose }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 py-2 pe-2 ps-5">
-      <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2} className="flex-1">
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        numberOfLines={2}
+        className="my-2.5 flex-1"
+      >
         {title}
       </AppText>
       <IconButton icon={X} tone="muted" label={t("common.close")} onPress={onClose} />

@@ -19,7 +19,11 @@ export default function MoveUploadScreen({ route }) {
           onMove={(targetFolder) => moveUpload(write, targetFolder)}
         />
       ) : (
-        <EmptyState icon={EyeOff} title={t("errors.not_found")} />
+        <EmptyState
+          icon={EyeOff}
+          title={t("errors.not_found")}
+          hint={t("common.unavailableHint")}
+        />
       )}
     </Screen>
   );
