@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
   "react-redux",
   "@reduxjs",
   "uuid",
+  "p-queue",
+  "p-timeout",
 ];
 
 // Reading a global is slow in Jest's sandbox, and React reads these for each element.
