@@ -110,11 +110,25 @@ test("confirming a must-read post moves the editor's open reach chart", async ()
   await expectNoText(editorPage, "0 of 1");
 });
 
-test("going back from a post keeps the feed's scroll position", async () => {
+async function openScrolledFeed() {
   const { reader, createPost } = await createNewsFixture(server);
   for (let number = 1; number <= 8; number += 1) await createPost({ title: `Post ${number}` });
   const page = await openPage({ user: reader });
   await findText(page, "Post 4").scrollIntoViewIfNeeded();
+  return page;
+}
+
+test("the feed keeps its scroll position when the tabs become a rail", async () => {
+  const page = await openScrolledFeed();
+  await page.setViewportSize({ width: 820, height: 360 });
+  await waitUntil(
+    async () => (await page.getByRole("tab", { name: "More" }).boundingBox()).x === 0,
+  );
+  assert.ok((await findText(page, "Post 4").boundingBox()).y < 740);
+});
+
+test("going back from a post keeps the feed's scroll position", async () => {
+  const page = await openScrolledFeed();
   const expectedBox = await findText(page, "Post 4").boundingBox();
   await findText(page, "Post 4").click();
   await clickButton(page, "Back");

@@ -12,6 +12,9 @@ import TabBar from "./TabBar";
 const Tabs = createBottomTabNavigator();
 // "history" drops an earlier visit to a tab, which would overwrite an entry of the browser's history.
 const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "history";
+// Moving the bar behind the screens in the DOM would reset their scroll offsets when a device turns.
+// In browsers it therefore stays first, and TabBar's CSS order puts it at the bottom.
+const BAR_POSITION = Platform.OS === "web" ? "top" : "bottom";
 const SIDE_EDGES = ["left", "right"];
 
 const renderTabBar = (props) => <TabBar {...props} />;
@@ -26,7 +29,7 @@ export default function MainTabs() {
       <Tabs.Navigator
         tabBar={renderTabBar}
         backBehavior={BACK_BEHAVIOR}
-        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
+        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : BAR_POSITION }}
       >
         {TAB_ROUTES.map(({ name }) => (
           <Tabs.Screen key={name} name={getTabName(name)}>
