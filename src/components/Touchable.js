@@ -20,7 +20,7 @@ export default function Touchable({ role = "button", className, disabled, onPres
       onKeyDown={role === "button" ? undefined : handleKeyDown}
       className={joinClasses(
         "active:opacity-70",
-        disabled ? "opacity-50" : "web:hover:brightness-95",
+        disabled ? "opacity-50" : "web:hover:brightness-[0.92]",
         className,
       )}
       {...props}

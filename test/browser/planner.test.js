@@ -200,3 +200,12 @@ test("after booking, the calendar shows the booked day", async () => {
   await clickButton(page, "Book");
   await expectText(page, "Induction");
 });
+
+test("the edit address of a colleague's booking shows no form", async () => {
+  const booking = await createBooking(admin, await createResource(admin));
+  const page = await openPage({
+    user: await server.createUser(),
+    path: `bookings/${booking.id}/edit`,
+  });
+  await expectText(page, "You are not allowed to do this");
+});

@@ -17,7 +17,13 @@ export default function ChatHeading({ chatId }) {
   const { chat } = useChat(chatId);
   const typingPerson = useTypingPerson(chatId);
   const partner = usePerson(chat?.partner?.id).data;
-  if (!chat) return null;
+  if (!chat) {
+    return (
+      <AppText role="heading" variant="heading" tone="brand" align="center">
+        {t("tabs.chats")}
+      </AppText>
+    );
+  }
 
   const partnerText =
     partner?.isActive === false ? t("people.formerColleague") : partner?.groupNames?.join(" · ");

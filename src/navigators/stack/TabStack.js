@@ -1,11 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import Lock from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
-import EmptyState from "../../components/EmptyState";
+import ForbiddenState from "../../components/ForbiddenState";
 import Screen from "../../components/Screen";
 import ScreenBoundary from "../../components/ScreenBoundary";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
-import useTranslation from "../../hooks/useTranslation";
 import { applyPendingRelease } from "../../libs/releases";
 import { ROUTES } from "./routes";
 import Scene, { SCENE_OPTIONS } from "./Scene";
@@ -13,7 +11,6 @@ import Scene, { SCENE_OPTIONS } from "./Scene";
 const Stack = createNativeStackNavigator();
 
 function ScreenGate({ minimumRole = "employee", children }) {
-  const { t } = useTranslation();
   useEffect(() => {
     // Deferred until the navigator has written the new screen's address.
     const timer = setTimeout(applyPendingRelease);
@@ -22,7 +19,7 @@ function ScreenGate({ minimumRole = "employee", children }) {
   if (useHasRole(minimumRole)) return <ScreenBoundary>{children}</ScreenBoundary>;
   return (
     <Screen title="Everyhand">
-      <EmptyState icon={Lock} title={t("errors.forbidden")} hint={t("common.askAdminHint")} />
+      <ForbiddenState />
     </Screen>
   );
 }
