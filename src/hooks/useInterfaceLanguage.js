@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
-import { applyLanguage, getDeviceLanguages, i18n, loadChosenLanguage } from "../libs/i18n";
+import { getDeviceLanguages } from "../libs/deviceLanguages";
+import { applyLanguage, i18n, loadChosenLanguage } from "../libs/i18n";
 import useIsOnline from "./useIsOnline";
 
 /**

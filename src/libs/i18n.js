@@ -1,7 +1,7 @@
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { getBaseLanguage } from "../../common/languages";
 import { LOCALE_LOADERS } from "../locales";
+import { getDeviceLanguages } from "./deviceLanguages";
 import "./pluralRules";
 import { deviceStore } from "./storage";
 
@@ -26,7 +26,6 @@ let translation = createTranslation("en");
 i18n.on("languageChanged", (language) => (translation = createTranslation(language)));
 
 export const getTranslation = () => translation;
-export const getDeviceLanguages = () => getLocales().map((locale) => locale.languageTag);
 export const loadChosenLanguage = () => deviceStore.get(LANGUAGE_KEY);
 
 /** `language` with the device's region when the device uses that language. */

@@ -5,7 +5,14 @@ import { DAY_MS } from "../../../common/time.js";
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_DAY = 24 * 60;
 
-export const toDay = (time) => dayjs(time).format("YYYY-MM-DD");
+const padNumber = (value, length) => String(value).padStart(length, "0");
+
+/** dayjs's own `format` is too slow for the hundreds of items of a month. */
+export function toDay(time) {
+  const date = dayjs(time);
+  return `${padNumber(date.year(), 4)}-${padNumber(date.month() + 1, 2)}-${padNumber(date.date(), 2)}`;
+}
+
 export const shiftDay = (day, count, unit = "day") => toDay(dayjs(day).add(count, unit));
 export const isDay = (value) => /^(19|2\d)\d\d-\d\d-\d\d$/.test(value) && toDay(value) === value;
 export const isSameMonth = (firstDay, secondDay) => dayjs(firstDay).isSame(secondDay, "month");

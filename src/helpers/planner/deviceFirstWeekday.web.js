@@ -1,4 +1,4 @@
-import { getDeviceLanguages } from "../../libs/i18n";
+import { getDeviceLanguages } from "../../libs/deviceLanguages";
 
 const MONDAY = 1;
 

@@ -1,5 +1,6 @@
 import { getBaseLanguage } from "../../../common/languages";
-import { getDeviceLanguages, i18n } from "../../libs/i18n";
+import { getDeviceLanguages } from "../../libs/deviceLanguages";
+import { i18n } from "../../libs/i18n";
 import { getDeviceFirstWeekday } from "./deviceFirstWeekday";
 
 const MONDAY = 1;

@@ -4,7 +4,7 @@ import { v5 as createNameBasedId } from "uuid";
 import { getBaseLanguage } from "../../../common/languages";
 import { hasLetters } from "../../../common/translation";
 import { translateText, translateTexts } from "../../api/translation";
-import { getDeviceLanguages } from "../../libs/i18n";
+import { getDeviceLanguages } from "../../libs/deviceLanguages";
 import { useCurrentUser } from "../people/useCurrentUser";
 import useTranslationChoice from "./useTranslationChoice";
 
