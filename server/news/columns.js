@@ -4,11 +4,16 @@
 export const hasViewerRow = (table) =>
   `((SELECT true FROM ${table} WHERE post_id = post.id AND user_id = $1) IS NOT NULL)`;
 
+// Parsing and serializing these as Dates took an eighth of the server's time for a feed page.
+const formatTimestampColumn = (column) =>
+  `to_char(post.${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;
+
 export const CAN_EDIT = "post.channel_id IN (SELECT id FROM editable_channels($1))";
 
 export const BASE_COLUMNS = `
   post.id, post.channel_id, post.author_id, post.title, post.teaser, post.language,
-  post_state(post.state, post.publish_at) AS state, post.publish_at, post.updated_at, post.version,
+  post_state(post.state, post.publish_at) AS state, post.version,
+  ${formatTimestampColumn("publish_at")}, ${formatTimestampColumn("updated_at")},
   post.attachment_ids, post.mentioned_user_ids, post.like_count, post.comment_count,
   post.comments_enabled, post.must_read, post.pinned_until,
   coalesce(post.pinned_until > now(), false) AS is_pinned,
