@@ -9,7 +9,9 @@ const FROM_USERS = `
 
 const STATUS = `
   CASE WHEN deactivated_at IS NOT NULL THEN 'deactivated'
-       WHEN locked_until IS NOT NULL THEN 'locked' ELSE 'active' END`;
+       WHEN users.username_key IN (SELECT username_key FROM login_failures WHERE locked_until > now())
+         THEN 'locked'
+       ELSE 'active' END`;
 
 const FROM_ASSIGNED_GROUPS = `
   FROM groups JOIN group_members ON group_id = groups.id
@@ -30,9 +32,8 @@ const USER_COLUMNS = `
 
 const HAS_NEVER_SIGNED_IN = "first_signed_in_at IS NULL AND deactivated_at IS NULL";
 
-const FROM_FILTERED_USERS = `
-  ${FROM_USERS}
-    AND ($1 = '' OR name_matches(search_name, $1) OR search_username LIKE contains_pattern($1))
+const MATCHES_FILTER = `
+  ($1 = '' OR name_matches(search_name, $1) OR search_username LIKE contains_pattern($1))
     AND ($2::text[] IS NULL OR role = ANY($2))
     AND ($3::text IS NULL OR $3 = ${STATUS} OR ($3 = 'neverSignedIn' AND ${HAS_NEVER_SIGNED_IN}))
     AND ($4::uuid IS NULL OR id IN (SELECT user_id FROM group_members WHERE group_id = $4))`;
@@ -44,7 +45,7 @@ export function listUsers(database, filter, page) {
   // A search sorts its matches. Those of "zoe" would come last in a scan of the name index.
   const sortKey = filter.q ? "search_name || ''" : "search_name";
   return database.queryRows(
-    `SELECT ${USER_COLUMNS} ${FROM_FILTERED_USERS}
+    `SELECT ${USER_COLUMNS} ${FROM_USERS} AND ${MATCHES_FILTER}
        AND ($5::text IS NULL OR (search_name, id) > (fold_text($5), $6))
      ORDER BY ${sortKey}, id LIMIT $7`,
     [...toFilterValues(filter), ...page.after, page.fetchCount],
@@ -52,13 +53,13 @@ export function listUsers(database, filter, page) {
 }
 
 export async function countUsers(database, filter) {
-  const text = `SELECT count(*) ${FROM_FILTERED_USERS}`;
+  const text = `SELECT count(*) FROM users WHERE erased_at IS NULL AND ${MATCHES_FILTER}`;
   // Unprepared, so that the planner drops the unused filters and can count from an index.
   return (await database.queryRaw(text, toFilterValues(filter))).rows[0].count;
 }
 
 export async function listUserIds(database, filter, limit) {
-  const text = `SELECT id ${FROM_FILTERED_USERS} LIMIT $5`;
+  const text = `SELECT id ${FROM_USERS} AND ${MATCHES_FILTER} LIMIT $5`;
   return (await database.queryRows(text, [...toFilterValues(filter), limit])).map(({ id }) => id);
 }
 
