@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import { View } from "react-native";
+import { toDay } from "../helpers/planner/days";
 import useTranslation from "../hooks/useTranslation";
 import DateInput from "./DateInput";
 import Field from "./Field";
@@ -16,7 +17,7 @@ export default function DateTimeField({
 }) {
   const { t } = useTranslation();
   const timestamp = value ? dayjs(value) : dayjs().add(1, "hour").startOf("hour");
-  const parts = { date: timestamp.format("YYYY-MM-DD"), time: timestamp.format("HH:mm") };
+  const parts = { date: toDay(timestamp), time: timestamp.format("HH:mm") };
 
   function changePart(mode, part) {
     const { date, time } = { ...parts, [mode]: part };

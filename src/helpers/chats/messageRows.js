@@ -1,8 +1,7 @@
 import { shallowEqual } from "react-redux";
+import { toDay } from "../planner/days.js";
 
 const rowByMessage = new WeakMap();
-
-const getDayKey = (timestamp) => new Date(timestamp).toDateString();
 
 /** The message that a queued `message` write will create. It has no `seq`. */
 export function getQueuedMessage({ request, context, queuedAt }, sender) {
@@ -57,7 +56,7 @@ export function buildMessageRows({ timeline, writes, user, readSeq }) {
 
   return [...storedRows, ...queuedRows].map(({ message, write }, index, rows) => {
     const previous = rows[index - 1]?.message;
-    const isFirstOfDay = !previous || getDayKey(previous.sentAt) !== getDayKey(message.sentAt);
+    const isFirstOfDay = !previous || toDay(previous.sentAt) !== toDay(message.sentAt);
     const isFirstUnread = message.id === firstUnread?.id;
     const isFirstOfSender =
       isFirstOfDay || isFirstUnread || previous.sender.id !== message.sender.id;
