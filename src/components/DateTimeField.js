@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { View } from "react-native";
-import { toDay } from "../helpers/planner/days";
+import { toDay } from "../helpers/days";
 import useTranslation from "../hooks/useTranslation";
 import DateInput from "./DateInput";
 import Field from "./Field";

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { getLocale, getTranslation, i18n } from "../libs/i18n";
-import { shiftDay, toDay } from "./planner/days";
+import { shiftDay, toDay } from "./days";
 
 const DATE_FORMATS = {
   time: { timeStyle: "short" },

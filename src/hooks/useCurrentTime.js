@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-import { getMinuteOfDay, toDay } from "../helpers/planner/days";
+import { getMinuteOfDay, toDay } from "../helpers/days";
 
 const POLL_INTERVAL_MS = 15_000;
 

@@ -11,7 +11,7 @@ import {
   getDayRange,
   listMonthWeeks,
   listWeekDays,
-} from "../../src/helpers/planner/days.js";
+} from "../../src/helpers/planner/dayRanges.js";
 import { applyQueuedWrites, listItemsOnDays, toItem } from "../../src/helpers/planner/items.js";
 import { narrowToFreePart } from "../../src/helpers/planner/slots.js";
 import { buildPeriod } from "../server/planner/fixtures.js";

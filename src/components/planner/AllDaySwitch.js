@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { getAllDayPeriod, getDayRange } from "../../helpers/planner/days";
+import { getAllDayPeriod, getDayRange } from "../../helpers/planner/dayRanges";
 import { getDefaultSlot } from "../../helpers/planner/slots";
 import useFormPeriod from "../../hooks/planner/useFormPeriod";
 import useTranslation from "../../hooks/useTranslation";

@@ -1,4 +1,4 @@
-import { toDay } from "../../helpers/planner/days";
+import { toDay } from "../../helpers/days";
 import { formatSlot } from "../../helpers/planner/text";
 import useBookingForm from "../../hooks/planner/useBookingForm";
 import useFormPeriod from "../../hooks/planner/useFormPeriod";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { isSameMonth } from "../../helpers/planner/days";
+import { isSameMonth } from "../../helpers/days";
 import { getItemTone, listItemsOnDays } from "../../helpers/planner/items";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useSwipeHandlers from "../../hooks/planner/useSwipeHandlers";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { movePeriod } from "../../../common/plannerPeriods";
-import { getAllDayPeriod, getDayRange } from "../../helpers/planner/days";
+import { getAllDayPeriod, getDayRange } from "../../helpers/planner/dayRanges";
 import useFormPeriod from "../../hooks/planner/useFormPeriod";
 import useLayout from "../../hooks/useLayout";
 import useTranslation from "../../hooks/useTranslation";

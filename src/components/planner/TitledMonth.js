@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { END_BORDER } from "../../constants/borders";
+import { isSameMonth } from "../../helpers/days";
 import { layoutBars } from "../../helpers/planner/barLayout";
-import { isSameMonth } from "../../helpers/planner/days";
 import { listItemsOnDays } from "../../helpers/planner/items";
 import { useCurrentUser } from "../../hooks/people/useCurrentUser";
 import useTranslation from "../../hooks/useTranslation";

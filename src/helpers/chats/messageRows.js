@@ -1,5 +1,5 @@
 import { shallowEqual } from "react-redux";
-import { toDay } from "../planner/days.js";
+import { toDay } from "../days.js";
 
 const rowByMessage = new WeakMap();
 

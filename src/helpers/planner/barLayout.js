@@ -1,4 +1,4 @@
-import { countDaysBetween } from "./days.js";
+import { countDaysBetween } from "../days.js";
 import { compareItems, listItemsOnDays } from "./items.js";
 
 /** Gives each of `bars`, in order, the first lane that is free on all of its days. */

@@ -1,4 +1,4 @@
-import { getMinuteOfDay, MINUTES_PER_DAY } from "./days.js";
+import { getMinuteOfDay, MINUTES_PER_DAY } from "../days.js";
 import { listItemsOnDays } from "./items.js";
 
 // A shorter block would have no room for its title.

@@ -1,7 +1,7 @@
 // An item is an event or a booking, with its `type`, `firstDay`, `lastDay` and any queued `write`.
 import { getDurationMs } from "../../../common/plannerPeriods.js";
 import { DAY_MS } from "../../../common/time.js";
-import { getDayRange } from "./days.js";
+import { getDayRange } from "./dayRanges.js";
 
 /** The filters that are not a resource's id. */
 export const BUILT_IN_FILTERS = ["all", "events", "mine"];

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { hasOverlap } from "../../../common/plannerPeriods.js";
-import { toDay } from "./days.js";
+import { toDay } from "../days.js";
 
 const DEFAULT_START_HOUR = 9;
 

@@ -1,8 +1,9 @@
 import { getDurationMs } from "../../../common/plannerPeriods";
 import { DAY_MS } from "../../../common/time";
 import { i18n } from "../../libs/i18n";
+import { toDay } from "../days";
 import { formatDate, formatNumber, formatPersonName, joinDetails } from "../format";
-import { getDayRange, toDay } from "./days";
+import { getDayRange } from "./dayRanges";
 
 const MINUTE_MS = 60_000;
 

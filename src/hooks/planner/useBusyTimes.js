@@ -1,5 +1,6 @@
 import { useDebounce } from "use-debounce";
-import { countDaysBetween, getDayRange, shiftDay } from "../../helpers/planner/days";
+import { countDaysBetween, shiftDay } from "../../helpers/days";
+import { getDayRange } from "../../helpers/planner/dayRanges";
 import { listItemsOnDays } from "../../helpers/planner/items";
 import { SEARCH_DEBOUNCE_MS } from "../useSearchText";
 import useCalendarItems from "./useCalendarItems";

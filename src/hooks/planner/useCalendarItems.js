@@ -1,7 +1,7 @@
 import { useQueries } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { listBucketIndexes } from "../../../common/plannerPeriods";
-import { getDaysPeriod } from "../../helpers/planner/days";
+import { getDaysPeriod } from "../../helpers/planner/dayRanges";
 import {
   applyQueuedWrites,
   compareItems,

@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
 import { idSchema } from "../../../common/validation";
-import { isDay, listMonthWeeks, listWeekDays, shiftDay } from "../../helpers/planner/days";
+import { isDay, shiftDay } from "../../helpers/days";
+import { listMonthWeeks, listWeekDays } from "../../helpers/planner/dayRanges";
 import { getFirstWeekday } from "../../helpers/planner/firstWeekday";
 import { BUILT_IN_FILTERS } from "../../helpers/planner/items";
 import { useToday } from "../useCurrentTime";

@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { timestampSchema } from "../../../common/validation";
-import { getDayRange, toDay } from "../../helpers/planner/days";
+import { toDay } from "../../helpers/days";
+import { getDayRange } from "../../helpers/planner/dayRanges";
 import { getDefaultSlot } from "../../helpers/planner/slots";
 import { showWriteToast } from "../../libs/toast";
 import { useQueuedWrite } from "../outbox/useQueuedWrites";

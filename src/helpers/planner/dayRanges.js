@@ -1,21 +1,7 @@
-// A day is a "YYYY-MM-DD" date in the device's time zone, so days compare as strings.
 import dayjs from "dayjs";
-import { DAY_MS } from "../../../common/time.js";
+import { shiftDay, toDay } from "../days.js";
 
-export const DAYS_PER_WEEK = 7;
-export const MINUTES_PER_DAY = 24 * 60;
-
-const padNumber = (value, length) => String(value).padStart(length, "0");
-
-/** dayjs's own `format` is too slow for the hundreds of items of a month. */
-export function toDay(time) {
-  const date = dayjs(time);
-  return `${padNumber(date.year(), 4)}-${padNumber(date.month() + 1, 2)}-${padNumber(date.date(), 2)}`;
-}
-
-export const shiftDay = (day, count, unit = "day") => toDay(dayjs(day).add(count, unit));
-export const isDay = (value) => /^(19|2\d)\d\d-\d\d-\d\d$/.test(value) && toDay(value) === value;
-export const isSameMonth = (firstDay, secondDay) => dayjs(firstDay).isSame(secondDay, "month");
+const DAYS_PER_WEEK = 7;
 
 /** `firstWeekday` is 0 for Sunday, up to 6 for Saturday. */
 export function listWeekDays(day, firstWeekday) {
@@ -48,16 +34,4 @@ export function getDayRange({ start, end, allDay }) {
   const lastInstant = new Date(Date.parse(end) - 1);
   if (!allDay) return { firstDay: toDay(start), lastDay: toDay(lastInstant) };
   return { firstDay: start.slice(0, 10), lastDay: lastInstant.toISOString().slice(0, 10) };
-}
-
-export function countDaysBetween(firstDay, secondDay) {
-  return (Date.parse(secondDay) - Date.parse(firstDay)) / DAY_MS;
-}
-
-/** The wall-clock minute of `time`, clamped to `day`, so hour lines hold on a 23-hour day too. */
-export function getMinuteOfDay(time, day) {
-  const timeDay = toDay(time);
-  if (timeDay !== day) return timeDay < day ? 0 : MINUTES_PER_DAY;
-  const date = new Date(time);
-  return date.getHours() * 60 + date.getMinutes();
 }
