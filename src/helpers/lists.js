@@ -8,3 +8,8 @@ export function toggleValue(values, value, getKey = (item) => item) {
 export function deduplicateById(items) {
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
+
+/** `items` without those whose `id` occurs in `excludedItems`. */
+export function excludeById(items, excludedItems) {
+  return items.filter((item) => !excludedItems.some(({ id }) => id === item.id));
+}

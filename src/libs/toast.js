@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
+import { CLIENT_ERRORS } from "../api/errors";
 import { describeError } from "../helpers/errorText";
 import { i18n } from "./i18n";
 
@@ -28,6 +29,10 @@ export function showToast(message) {
 
 export function showErrorToast(error) {
   presentToast("error", describeError(error), ERROR_VISIBILITY_MS);
+}
+
+export function showStorageErrorToast() {
+  showErrorToast(CLIENT_ERRORS.storage_full);
 }
 
 /** Confirms the outcome of `submitWrite`. A write that is still queued is never called done. */

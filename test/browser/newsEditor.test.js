@@ -126,6 +126,17 @@ test("an unsaved attachment of a published post survives a reload", async () => 
   assert.equal(String((await editor.get(`/media/${file.id}`)).body), "Early shift");
 });
 
+test("an unsaved attachment that the device cannot store shows the storage error", async () => {
+  const { page } = await openStoredPost();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The quota has been exceeded", "QuotaExceededError");
+    };
+  });
+  await dropFiles(findTitleInput(page), [{ name: "rota.txt", content: "Early shift" }]);
+  await expectText(page, "Your device has no room to save this. Free some space and try again.");
+});
+
 test("a post is scheduled in the device's time zone", async () => {
   const { editor, page } = await openNewPost();
   await clickButton(page, "Schedule");

@@ -1,10 +1,9 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { CLIENT_ERRORS } from "../../api/errors";
 import { listLocalFiles, postFormSchema, toPostInput } from "../../helpers/postForm";
 import { deletePostBackup, savePostBackup } from "../../libs/news/postBackup";
-import { showErrorToast, showWriteToast } from "../../libs/toast";
+import { showErrorToast, showStorageErrorToast, showWriteToast } from "../../libs/toast";
 import useDiscardGuard from "../useDiscardGuard";
 import useSchemaForm from "../useSchemaForm";
 import usePostSaves from "./usePostSaves";
@@ -12,8 +11,6 @@ import usePostSaves from "./usePostSaves";
 const AUTOSAVE_DELAY_MS = 1500;
 
 const serializeInput = (values) => JSON.stringify(toPostInput(values));
-
-const showStorageError = () => showErrorToast(CLIENT_ERRORS.storage_full);
 
 /** Keeps `values` on the device while `unsavedInput` is not null, in case the app ends. */
 function useDeviceBackup(unsavedInput, values, createSnapshot) {
@@ -24,11 +21,11 @@ function useDeviceBackup(unsavedInput, values, createSnapshot) {
       : savePostBackup(postId, createSnapshot(values), listLocalFiles(values)),
   );
   useEffect(() => {
-    updateBackup().catch(showStorageError);
+    updateBackup().catch(showStorageErrorToast);
   }, [postId, unsavedInput]);
   useEffect(
     () => () => {
-      deletePostBackup(postId).catch(showStorageError);
+      deletePostBackup(postId).catch(showStorageErrorToast);
     },
     [postId],
   );

@@ -1,16 +1,9 @@
-import PQueue from "p-queue";
+import { excludeById } from "../../helpers/lists";
 import { listLocalFiles } from "../../helpers/postForm";
-import { store } from "../../redux/store";
+import { loadDraftFiles, updateDraftFiles } from "../draftFiles";
 import { getDraft, saveDraft } from "../drafts";
-import { getFileStore } from "../media/fileStore";
-
-// A removal must not overtake the save of the same file.
-const fileQueue = new PQueue({ concurrency: 1 });
 
 const getDraftKey = (postId) => `post:${postId ?? "new"}`;
-const getDraftFileStore = () => getFileStore("drafts", store.getState().session);
-const excludeFiles = (files, otherFiles) =>
-  files.filter((file) => !otherFiles.some(({ id }) => id === file.id));
 
 /** The unsaved edit session of a post, or of a new post when `postId` is undefined. */
 export const getPostBackup = (postId) => getDraft(getDraftKey(postId));
@@ -22,14 +15,14 @@ function listBackupFiles(postId) {
 
 /** Stores `snapshot`, and the blobs of `localFiles`, which its JSON cannot hold. */
 export async function savePostBackup(postId, snapshot, localFiles) {
-  const fileStore = getDraftFileStore();
   const previousFiles = listBackupFiles(postId);
-  const addedFiles = excludeFiles(localFiles, previousFiles).filter((file) => file.blob);
-  const removedFiles = excludeFiles(previousFiles, localFiles);
+  // The text does not wait for the files, so it is kept even if they do not fit.
   await Promise.all([
     saveDraft(getDraftKey(postId), snapshot),
-    ...removedFiles.map((file) => fileQueue.add(() => fileStore.remove(file))),
-    ...addedFiles.map((file) => fileQueue.add(() => fileStore.save(file))),
+    updateDraftFiles({
+      addedFiles: excludeById(localFiles, previousFiles).filter((file) => file.blob),
+      removedFiles: excludeById(previousFiles, localFiles),
+    }),
   ]);
 }
 
@@ -37,9 +30,6 @@ export const deletePostBackup = (postId) => savePostBackup(postId, undefined, []
 
 /** The files of the backup whose blob is stored. */
 export async function loadBackupFiles(postId) {
-  const fileStore = getDraftFileStore();
-  const files = await fileQueue.addAll(
-    listBackupFiles(postId).map((file) => () => fileStore.load(file)),
-  );
+  const files = await loadDraftFiles(listBackupFiles(postId));
   return files.filter((file) => file.blob);
 }
