@@ -41,8 +41,6 @@ export default function TimeGrid({ calendar, items, onPressSlot }) {
   const timedItems = useMemo(() => items.filter((item) => !isFullDayItem(item)), [items]);
 
   function handleContentSize(contentWidth) {
-    // A screen that another one covers measures zero in browsers.
-    if (contentWidth === 0) return;
     setWidth(contentWidth);
     if (hasScrolled.current) return;
     hasScrolled.current = true;
