@@ -15,7 +15,7 @@ import CalendarFilter from "./CalendarFilter";
 /** The date navigation, view switch and filter of `calendar`, a result of `useCalendarRoute`. */
 export default function CalendarToolbar({ calendar, isLoading }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { hasRail, isWide } = useLayout();
   const { view, day, filter, setParams, shiftView } = calendar;
   const views = [
     { value: "month", label: t("planner.month") },
@@ -37,7 +37,7 @@ export default function CalendarToolbar({ calendar, isLoading }) {
             variant={isWide ? "title" : "heading"}
             className="shrink"
           >
-            {formatDate(day, "monthYear")}
+            {formatDate(day, view === "day" && hasRail ? "fullDate" : "monthYear")}
           </AppText>
           {isLoading && <Spinner />}
         </View>

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { joinClasses } from "../../helpers/classNames";
 import { formatDate } from "../../helpers/format";
 import { listItemsOnDays } from "../../helpers/planner/items";
 import DayButton from "./DayButton";
@@ -7,8 +8,10 @@ import GridText from "./GridText";
 
 /** The days above the time grid. Pressing one shows that day alone. */
 export default function WeekStrip({ calendar, items }) {
+  const isDayView = calendar.view === "day";
+
   function renderDay(day) {
-    const isSelected = calendar.view === "day" && day === calendar.day;
+    const isSelected = isDayView && day === calendar.day;
     const isToday = day === calendar.today;
     return (
       <DayButton
@@ -27,5 +30,10 @@ export default function WeekStrip({ calendar, items }) {
     );
   }
 
-  return <View className="flex-row">{calendar.weeks[0].map(renderDay)}</View>;
+  // Spread over a wide screen, the days would read as the column headings of a week.
+  return (
+    <View className={joinClasses("flex-row", isDayView && "max-w-sm")}>
+      {calendar.weeks[0].map(renderDay)}
+    </View>
+  );
 }
