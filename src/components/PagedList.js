@@ -44,10 +44,12 @@ export default function PagedList({
   empty,
   isFullWidth,
   bottomPadding = 16,
+  contentContainerStyle,
   ...listProps
 }) {
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const visibleItems = isAccessError(query.error) ? [] : items;
   const columnClasses = isFullWidth ? "w-full" : "w-full max-w-reading self-center";
   const renderRow = useCallback(
     ({ item, index }) => <View className={columnClasses}>{renderItem(item, index)}</View>,
@@ -64,7 +66,11 @@ export default function PagedList({
   return (
     <FlashList
       CellRendererComponent={ListCell}
-      data={isAccessError(query.error) ? [] : items}
+      data={visibleItems}
+      // Without rows the content fills the list, which centres the empty, loading or error state.
+      contentContainerStyle={
+        visibleItems?.length ? contentContainerStyle : { ...contentContainerStyle, flexGrow: 1 }
+      }
       keyExtractor={getItemId}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
