@@ -4,6 +4,7 @@ import { useEffect, useRef } from "react";
 import { joinClasses } from "../helpers/classNames";
 import { parseInputValue } from "../helpers/dateInput";
 import { formatDate } from "../helpers/format";
+import useTranslation from "../hooks/useTranslation";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -11,13 +12,14 @@ const DATE_LIMITS = { min: "1900-01-01", max: "9999-12-31" };
 
 /** Covers the input until it has the focus, because browsers ignore the page's language in it. */
 function FormattedValue({ mode, value, disabled, onOpenPicker }) {
+  const { t } = useTranslation();
   return (
     <div
       aria-hidden
       className="pointer-events-none absolute inset-px flex items-center rounded-full bg-field ps-4 peer-focus-within:hidden"
     >
-      <AppText tone={disabled ? "muted" : "content"} numberOfLines={1} className="flex-1">
-        {value && formatDate(parseInputValue(mode, value), mode)}
+      <AppText tone={disabled || !value ? "muted" : "content"} numberOfLines={1} className="flex-1">
+        {value ? formatDate(parseInputValue(mode, value), mode) : t("common.choose")}
       </AppText>
       {/* The browser's language sets the side of its own button, which may not lie under this icon. */}
       <div

@@ -1,11 +1,13 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { joinClasses } from "../helpers/classNames";
+import useTranslation from "../hooks/useTranslation";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** Looks like a text field, and opens a picker. `text` is the current choice. */
+/** Looks like a text field, and opens a picker. `text` is the current choice, if there is one. */
 export default function FieldButton({ label, text, icon = ChevronDown, hasError, ...props }) {
+  const { t } = useTranslation();
   return (
     <Touchable
       aria-label={text ? `${label}: ${text}` : label}
@@ -15,8 +17,8 @@ export default function FieldButton({ label, text, icon = ChevronDown, hasError,
       )}
       {...props}
     >
-      <AppText numberOfLines={1} className="flex-1">
-        {text}
+      <AppText tone={text ? "content" : "muted"} numberOfLines={1} className="flex-1">
+        {text || t("common.choose")}
       </AppText>
       <Icon icon={icon} tone="muted" size={18} />
     </Touchable>
