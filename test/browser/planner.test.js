@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import {
+  buildPeriod,
   createBooking,
   createEvent,
   createResource,
@@ -160,6 +161,15 @@ test("overlapping bookings share one block in a phone's week, which lists them",
   await clickButton(page, "2 entries");
   await expectText(page, "Audit");
   await expectText(page, "Interview");
+});
+
+test("a half-hour booking is a 44-point target in a phone's week", async () => {
+  const user = await server.createUser();
+  const resource = await createResource(admin, { name: "Phone booth" });
+  await createBooking(user, resource, { title: "Call", ...buildPeriod("10:00", "10:30") });
+  const page = await openPage({ user, path: `planner?view=week&day=${FUTURE_DAY}&filter=mine` });
+  const { width, height } = await page.getByRole("button", { name: "Call" }).boundingBox();
+  assert.ok(Math.min(width, height) >= 44, `The block is ${width} by ${height}`);
 });
 
 test("an editor's new event appears in the open planner of its audience", async () => {

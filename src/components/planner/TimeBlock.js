@@ -1,6 +1,7 @@
 import Layers from "lucide-react-native/icons/layers";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
+import { joinClasses } from "../../helpers/classNames";
 import { formatNumber } from "../../helpers/format";
 import { formatTimeRange, formatWriteState, getItemLocation } from "../../helpers/planner/text";
 import useTranslation from "../../hooks/useTranslation";
@@ -82,17 +83,15 @@ export default function TimeBlock({ block, dayWidth, onListItems }) {
     start: `${(columnIndex / columnCount) * 100}%`,
     width: `${100 / columnCount}%`,
   };
+  const width = dayWidth / columnCount;
+  // A narrow block needs its whole column to remain a 44-point target.
+  const hasEndGap = width >= MIN_DETAILS_WIDTH;
   return (
-    <View className="absolute p-px" style={position}>
+    <View className={joinClasses("absolute py-px", hasEndGap && "pe-1")} style={position}>
       {items.length === 1 ? (
         <ItemTile item={items[0]}>
           {(tone) => (
-            <BlockText
-              item={items[0]}
-              tone={tone}
-              width={dayWidth / columnCount}
-              height={position.height}
-            />
+            <BlockText item={items[0]} tone={tone} width={width} height={position.height} />
           )}
         </ItemTile>
       ) : (

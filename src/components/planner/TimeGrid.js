@@ -12,7 +12,7 @@ import { HOUR_HEIGHT, HOUR_LABEL_WIDTH, HOURS } from "./timeScale";
 import WeekStrip from "./WeekStrip";
 
 const MORNING_HOUR = 7;
-const VISIBLE_PAST_HOURS = 4;
+const VISIBLE_PAST_HOURS = 2;
 
 function HourLabels() {
   return (
@@ -47,7 +47,7 @@ export default function TimeGrid({ calendar, items, onPressSlot }) {
     const topHour = days.includes(calendar.today)
       ? new Date().getHours() - VISIBLE_PAST_HOURS
       : MORNING_HOUR;
-    scrollRef.current.scrollTo({ y: Math.max(topHour - 0.25, 0) * HOUR_HEIGHT, animated: false });
+    scrollRef.current.scrollTo({ y: Math.max(topHour - 0.5, 0) * HOUR_HEIGHT, animated: false });
   }
 
   return (

@@ -1,4 +1,5 @@
-export const HOUR_HEIGHT = 56;
+// The shortest block is half an hour: a 44-point target with a 1-point gap above and below.
+export const HOUR_HEIGHT = 92;
 export const HOUR_LABEL_WIDTH = 44;
 export const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 

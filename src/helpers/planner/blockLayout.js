@@ -1,7 +1,7 @@
 import { getMinuteOfDay, MINUTES_PER_DAY } from "../days.js";
 import { listItemsOnDays } from "./items.js";
 
-// A shorter block would have no room for its title.
+// A shorter block would be too small to press.
 const MIN_BLOCK_MINUTES = 30;
 
 function toBlock(item, day) {
