@@ -36,7 +36,7 @@ test("a user created from the overview gets a temporary password", async () => {
 test("a deactivation shows in the user's history", async () => {
   const user = await createUser({ displayName: "Dieter Schulz" });
   await openConsole("admin/users");
-  await fillField("Search name or username", user.username);
+  await fillField("Search people", user.username);
   await pressButton(new RegExp(user.username));
   await pressButton("Deactivate");
   pressAlertButton("Deactivate");
@@ -51,7 +51,7 @@ test("a person is added to a new group", async () => {
   await fillField("Name", randomUUID());
   await pressButton("Save");
   await pressButton("Add people");
-  fireEvent.changeText(screen.getAllByLabelText("Search name or username").at(-1), admin.username);
+  await fillField("Search name or username", admin.username);
   fireEvent.press(await screen.findByRole("checkbox", { name: new RegExp(admin.username) }));
   await pressButton("Add 1 person");
   await expectText("1 person");

@@ -5,18 +5,22 @@ import Button from "../Button";
 import IconButton from "../IconButton";
 import SearchField from "../SearchField";
 
-/** A table's search field for `searchText`, a `useSearchText` result, and its main action. */
-export default function TableToolbar({ searchLabel, searchText, addLabel, onAdd }) {
+/**
+ * A table's search field for `searchText`, a `useSearchText` result, and its main action. `children`
+ * are further actions.
+ */
+export default function TableToolbar({ searchLabel, searchText, addLabel, onAdd, children }) {
   const { hasRail } = useLayout();
   const addProps = { icon: Plus, label: addLabel, onPress: onAdd };
   return (
-    <View className="flex-row items-center justify-between gap-3 bg-surface px-4 py-3">
+    <View className="flex-row items-center gap-2 bg-surface px-4 py-3">
       <SearchField
-        className="max-w-md flex-1"
+        className="me-auto max-w-md flex-1"
         label={searchLabel}
         value={searchText.text}
         onChange={searchText.setText}
       />
+      {children}
       {onAdd && (hasRail ? <Button {...addProps} /> : <IconButton isPrimary {...addProps} />)}
     </View>
   );

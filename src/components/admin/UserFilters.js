@@ -1,12 +1,10 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { View } from "react-native";
 import { USER_STATUS_FILTERS } from "../../../common/admin";
 import { ROLES } from "../../../common/people";
 import { formatRole, formatUserStatus } from "../../helpers/adminText";
 import { formatGroupName } from "../../helpers/format";
-import useStaffDownloads from "../../hooks/admin/useStaffDownloads";
 import { useGroup } from "../../hooks/people/useGroups";
 import useTranslation from "../../hooks/useTranslation";
 import Chip from "../Chip";
@@ -74,10 +72,9 @@ export function GroupFilter({ value, onChange }) {
   );
 }
 
-/** Changes `filter` through `onChange(changes)`, and exports the users that match it. */
+/** Changes `filter` through `onChange(changes)`. */
 export default function UserFilters({ filter, isGroupFixed, onChange }) {
   const { t } = useTranslation();
-  const { downloadExport, isPending } = useStaffDownloads();
   return (
     <View className="bg-surface pb-2">
       <ChipBar>
@@ -98,13 +95,6 @@ export default function UserFilters({ filter, isGroupFixed, onChange }) {
         {!isGroupFixed && (
           <GroupFilter value={filter.groupId} onChange={(groupId) => onChange({ groupId })} />
         )}
-        <View className="grow" />
-        <Chip
-          icon={Download}
-          label={t("common.exportCsv")}
-          disabled={isPending}
-          onPress={() => downloadExport(filter)}
-        />
       </ChipBar>
     </View>
   );

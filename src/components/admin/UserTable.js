@@ -11,6 +11,7 @@ import EmptyState from "../EmptyState";
 import BulkActionBar from "./BulkActionBar";
 import DataTable, { CheckboxCell, LinkCell, TextCell } from "./DataTable";
 import TableToolbar from "./TableToolbar";
+import UserExportButton from "./UserExportButton";
 import UserFilters from "./UserFilters";
 import UserStatusPill, { getDisplayStatus } from "./UserStatusPill";
 
@@ -38,6 +39,7 @@ function UserCell({ user }) {
 export default function UserTable({ groupId, addLabel, onAdd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasRail } = useLayout();
   const { params = {} } = useRoute();
   const searchText = useSearchText();
   const filter = {
@@ -98,11 +100,13 @@ export default function UserTable({ groupId, addLabel, onAdd }) {
   return (
     <>
       <TableToolbar
-        searchLabel={t("admin.searchUsers")}
+        searchLabel={hasRail ? t("admin.searchUsers") : t("people.search")}
         searchText={searchText}
         addLabel={addLabel}
         onAdd={onAdd}
-      />
+      >
+        <UserExportButton filter={filter} />
+      </TableToolbar>
       <UserFilters
         filter={filter}
         isGroupFixed={Boolean(groupId)}
