@@ -6,6 +6,7 @@ import usePasswordGuard from "../../hooks/admin/usePasswordGuard";
 import { useLetterPrinting } from "../../hooks/admin/useWelcomeLetters";
 import useTranslation from "../../hooks/useTranslation";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import Notice from "../Notice";
 
 // Print previews stall on thousands of pages, and a paper tray holds 500.
@@ -47,7 +48,7 @@ export default function LetterPrinter({ users }) {
   return (
     <View className="gap-3">
       <Notice tone="warning" message={t("letters.shownOnce")} />
-      {offsets.map(renderBatch)}
+      <ButtonRow>{offsets.map(renderBatch)}</ButtonRow>
     </View>
   );
 }

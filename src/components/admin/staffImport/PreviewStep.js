@@ -22,17 +22,23 @@ function PreviewNotes({ preview }) {
   const deactivatedCount = [...updated, ...unchanged].filter((user) => user.isDeactivated).length;
   const notes = [
     deactivatedCount > 0 && t("staffImport.deactivated", { count: deactivatedCount }),
-    adminCount > 0 && t("staffImport.newAdmins", { count: adminCount }),
     newGroupNames.length > 0 &&
       t("staffImport.newGroups", { count: newGroupNames.length, names: newGroupNames.join(", ") }),
     ignoredHeaders.length > 0 &&
       t("staffImport.ignoredColumns", { names: ignoredHeaders.join(", ") }),
   ];
-  return notes.filter(Boolean).map((note) => (
-    <AppText key={note} variant="small" tone="muted" numberOfLines={2}>
-      {note}
-    </AppText>
-  ));
+  return (
+    <>
+      {adminCount > 0 && (
+        <Notice tone="warning" message={t("staffImport.newAdmins", { count: adminCount })} />
+      )}
+      {notes.filter(Boolean).map((note) => (
+        <AppText key={note} variant="small" tone="muted" numberOfLines={2}>
+          {note}
+        </AppText>
+      ))}
+    </>
+  );
 }
 
 export default function PreviewStep({ staffImport, onEditMapping }) {

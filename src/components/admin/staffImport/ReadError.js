@@ -2,6 +2,7 @@ import { isRefusal } from "../../../api/errors";
 import { describeError } from "../../../helpers/errorText";
 import useTranslation from "../../../hooks/useTranslation";
 import Button from "../../Button";
+import ButtonRow from "../../ButtonRow";
 import Notice from "../../Notice";
 import Panel from "../../Panel";
 import ScrollBody from "../../ScrollBody";
@@ -17,7 +18,9 @@ export default function ReadError({ staffImport }) {
         <Notice tone="danger" message={describeError(error)} />
         {error.code === "import_encoding" && <EncodingField staffImport={staffImport} />}
         {!isRefusal(error) && (
-          <Button variant="secondary" label={t("common.retry")} onPress={() => refetch()} />
+          <ButtonRow>
+            <Button variant="secondary" label={t("common.retry")} onPress={() => refetch()} />
+          </ButtonRow>
         )}
       </Panel>
     </ScrollBody>
