@@ -12,7 +12,7 @@ export default function EmailCodeForm({ email, onRequestNewCode }) {
   return (
     <>
       <Notice message={t("email.codeSent", { email })} />
-      <CodeField form={form} onSubmitEditing={submitForm} />
+      <CodeField form={form} className="md:max-w-sm" onSubmitEditing={submitForm} />
       <FormError form={form} />
       <ButtonRow>
         <Button

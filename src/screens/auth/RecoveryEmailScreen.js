@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import AppText from "../../components/AppText";
 import EmailSteps from "../../components/auth/EmailSteps";
 import Button from "../../components/Button";
@@ -26,12 +27,14 @@ export default function RecoveryEmailScreen() {
               <Notice message={t("errors.mail_not_configured")} />
             )}
             {Boolean(status.email ?? status.pendingEmail) && (
-              <Button
-                variant="text"
-                label={t("email.remove")}
-                isBusy={isPending}
-                onPress={confirmRemoval}
-              />
+              <View className="mt-2 border-t border-border pt-6 md:items-start">
+                <Button
+                  variant="danger"
+                  label={t("email.remove")}
+                  isBusy={isPending}
+                  onPress={confirmRemoval}
+                />
+              </View>
             )}
           </ScrollBody>
         )}
