@@ -4,7 +4,7 @@ import { currentUserSchema } from "./people.js";
 import { createTextSchema } from "./validation.js";
 
 export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 /** Without `keepSignedIn`, the app signs out after this long without user input. */
 export const IDLE_TIMEOUT_MINUTES = 15;
 

@@ -12,7 +12,7 @@ import {
 } from "./questions.js";
 import { audienceSchema, createTextSchema, idSchema } from "./validation.js";
 
-export const FORM_STATES = ["open", "closed"];
+const FORM_STATES = ["open", "closed"];
 export const ENTRY_STATES = ["submitted", "handled"];
 
 export const FORM_ERRORS = defineErrors({

@@ -10,11 +10,11 @@ import {
   timestampSchema,
 } from "./validation.js";
 
-export const MAX_TITLE_LENGTH = 150;
-export const MAX_BODY_LENGTH = 300_000;
-export const MAX_POST_ATTACHMENTS = 50;
+const MAX_TITLE_LENGTH = 150;
+const MAX_BODY_LENGTH = 300_000;
+const MAX_POST_ATTACHMENTS = 50;
 export const MAX_COMMENT_LENGTH = 2000;
-export const MAX_PREVIEW_SECONDS = 60;
+const MAX_PREVIEW_SECONDS = 60;
 
 export const NEWS_ERRORS = defineErrors({
   comments_disabled: [403, "Comments are turned off for this post"],

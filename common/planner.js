@@ -12,8 +12,8 @@ import {
   timestampSchema,
 } from "./validation.js";
 
-export const MAX_DURATION_DAYS = 366;
-export const MAX_RESOURCE_CAPACITY = 100_000;
+const MAX_DURATION_DAYS = 366;
+const MAX_RESOURCE_CAPACITY = 100_000;
 export const EVENT_ANSWERS = ["going", "maybe", "notGoing"];
 const BOOKING_STATES = ["active", "cancelled"];
 const MAX_FILE_NAME_CHARACTERS = 60;

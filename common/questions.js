@@ -13,7 +13,7 @@ export const SCALE_VALUES = [1, 2, 3, 4, 5];
 export const MAX_QUESTIONS = 100;
 export const MAX_OPTIONS = 100;
 export const MAX_PHOTOS = 10;
-export const MAX_ANSWER_LENGTH = 5000;
+const MAX_ANSWER_LENGTH = 5000;
 
 /** The fields that a survey and a form have in common. */
 export const questionnaireShape = {

@@ -5,7 +5,7 @@ import { createCheck, languageSchema } from "./validation.js";
 
 /** In UTF-16 code units, markup included, for all texts of one request. */
 export const MAX_TRANSLATION_LENGTH = 500_000;
-export const MAX_BATCH_TEXTS = 10_000;
+const MAX_BATCH_TEXTS = 10_000;
 const MAX_MENTIONED_NAMES = 500;
 const MAX_NAME_LENGTH = 400;
 

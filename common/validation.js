@@ -97,7 +97,7 @@ export function validateInput(schema, input) {
 
 // Beyond these limits, zod overflows the call stack while it reports the issues.
 export const MAX_INPUT_VALUES = 30_000;
-export const MAX_INPUT_DEPTH = 20;
+const MAX_INPUT_DEPTH = 20;
 
 function requireBoundedInput(input) {
   let levelValues = [input];

@@ -13,7 +13,7 @@ import { hashPassword, requireStrongPassword } from "./passwords.js";
 import { findCredentialsByUsername, replacePassword } from "./queries.js";
 import { endUserSessions } from "./sessions.js";
 
-export const MAX_RESET_REQUESTS_PER_MINUTE = 300;
+const MAX_RESET_REQUESTS_PER_MINUTE = 300;
 const PURPOSE = "passwordReset";
 
 /** No response of these routes tells whether a username exists or has an address. */

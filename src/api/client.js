@@ -22,7 +22,7 @@ export function setUnauthorizedHandler(handler) {
   handleUnauthorized = handler;
 }
 
-export function setOnline(isOnline) {
+function setOnline(isOnline) {
   if (store.getState().connection.isOnline !== isOnline)
     store.dispatch(connectionChanged(isOnline));
 }

@@ -40,7 +40,7 @@ function fetchPage(url, params, schema) {
   return sendRequest({ url, params: { limit: MAX_PAGE_SIZE, ...params } }, schema);
 }
 
-export const fetchFolders = (params) => fetchPage("/folders", params, folderPageSchema);
+const fetchFolders = (params) => fetchPage("/folders", params, folderPageSchema);
 export const fetchDocuments = (params) => fetchPage("/documents", params, documentPageSchema);
 export const fetchDocument = (id) => sendRequest({ url: `/documents/${id}` }, documentSchema);
 export const fetchVersions = (id, params) =>

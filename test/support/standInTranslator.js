@@ -3,7 +3,7 @@ import { LANGUAGES } from "../../common/languages.js";
 const HTML_TEXT_NODE = /(?<=^|>)[^<]+/g;
 
 /** What the stand-in returns for a plain text, and for each text node of HTML. */
-export const getStandInOutput = (text, targetLanguage) => `[${targetLanguage}] ${text}`;
+const getStandInOutput = (text, targetLanguage) => `[${targetLanguage}] ${text}`;
 
 /**
  * A translator that only prefixes text with the target language. `calls` records its calls. A test

@@ -1,4 +1,4 @@
-export const FORM_FIELDS = [
+const FORM_FIELDS = [
   { id: "summary", kind: "text", text: "What is damaged?", required: true },
   { id: "area", kind: "single", text: "Where?", options: ["Hall 1", "Yard"] },
   { id: "day", kind: "date", text: "When?" },

@@ -3,7 +3,7 @@ import fc from "fast-check";
 // A scenario refers to users and groups by index. Users 0 and 1 write the content.
 export const USER_ROLES = ["editor", "editor", "employee", "employee", "admin"];
 export const GROUP_COUNT = 3;
-export const EVERYONE_INDEX = GROUP_COUNT;
+const EVERYONE_INDEX = GROUP_COUNT;
 
 const listIndexes = (count) => Array.from({ length: count }, (_, index) => index);
 const authorIndex = fc.nat(1);
