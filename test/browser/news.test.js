@@ -122,7 +122,7 @@ test("the feed keeps its scroll position when the tabs become a rail", async () 
   const page = await openScrolledFeed();
   await page.setViewportSize({ width: 820, height: 360 });
   await waitUntil(
-    async () => (await page.getByRole("tab", { name: "More" }).boundingBox()).x === 0,
+    async () => (await page.getByRole("tab", { name: "More" }).boundingBox())?.x === 0,
   );
   assert.ok((await findText(page, "Post 4").boundingBox()).y < 740);
 });
