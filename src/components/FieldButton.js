@@ -8,9 +8,10 @@ import Touchable from "./Touchable";
 /** Looks like a text field, and opens a picker. `text` is the current choice, if there is one. */
 export default function FieldButton({ label, text, icon = ChevronDown, hasError, ...props }) {
   const { t } = useTranslation();
+  const displayText = text || t("common.choose");
   return (
     <Touchable
-      aria-label={text ? `${label}: ${text}` : label}
+      aria-label={`${label}: ${displayText}`}
       className={joinClasses(
         "min-h-12 flex-row items-center gap-2 rounded-full border bg-field px-4",
         hasError ? "border-danger" : "border-border",
@@ -18,7 +19,7 @@ export default function FieldButton({ label, text, icon = ChevronDown, hasError,
       {...props}
     >
       <AppText tone={text ? "content" : "muted"} numberOfLines={1} className="flex-1">
-        {text || t("common.choose")}
+        {displayText}
       </AppText>
       <Icon icon={icon} tone="muted" size={18} />
     </Touchable>

@@ -45,7 +45,7 @@ test("reissued letters print one page for each person", async () => {
 test("naming the encoding of a file that is not UTF-8 leads to its preview", async () => {
   const page = await openImport(Buffer.from("username,name\nz.lind,Zoë Lind", "latin1"));
   await expectText(page, /^This file is not saved as UTF-8/);
-  await page.getByRole("button", { name: "Encoding" }).getByText("Choose…").click();
+  await clickButton(page, "Encoding: Choose…");
   await clickRole(page, "radio", "Windows-1252");
   await expectText(page, "Zoë Lind");
 });

@@ -81,7 +81,7 @@ test("booking works by keyboard", async () => {
   await activateControl(page, "tab", "Planner");
   await activateControl(page, "button", "New booking");
   await typeText(page, "Title", "Handover");
-  await activateControl(page, "button", "Resource");
+  await activateControl(page, "button", "Resource: Choose…");
   await activateControl(page, "radio", "Room 1", "Space");
   await activateControl(page, "button", "Book");
   await expectText(page, "Saved");

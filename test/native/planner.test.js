@@ -49,7 +49,7 @@ test("a new booking at a picked time shows in the day's list", async () => {
   await renderApp({ user, path: `planner?day=${DAY}&filter=mine` });
   await pressButton("New booking");
   await fillField("Title", "Team talk");
-  await pressButton("Resource");
+  await pressButton("Resource: Choose…");
   await fillField("Search resources", resource.name);
   await pressControl("radio", resource.name);
   await pickDate(/^Start: time/, toLocalDate("06:15"));

@@ -107,7 +107,7 @@ describe("forms", () => {
     const { editor, employee, form } = await createScenario();
     await renderApp({ user: employee, path: `forms/${form.id}` });
     await fillField("What is damaged?", "Gate 3");
-    await pickDate("When?", new Date(2027, 2, 1));
+    await pickDate("When?: Choose…", new Date(2027, 2, 1));
     await fillField("Estimated cost", "12,5");
     stubPhotoPicker([{ name: "gate.png", content: PNG_CONTENT }]);
     await pressButton("Add photo");

@@ -4,7 +4,7 @@ import { clickButton } from "./browser.js";
 export async function fillBookingForm(page, { title, resourceName, day, startTime, endTime }) {
   await clickButton(page, "New booking");
   await page.getByLabel("Title").fill(title);
-  await clickButton(page, "Resource");
+  await clickButton(page, "Resource: Choose…");
   await page.getByRole("radio", { name: resourceName, exact: true }).click();
   await page.getByLabel("Start: date").fill(day);
   await page.getByLabel("Start: time").fill(startTime);
