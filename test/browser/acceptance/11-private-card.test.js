@@ -11,7 +11,7 @@ for (const viewport of ["phone", "desktop"]) {
     const recipient = await server.createUser({ displayName: `Zoë ${viewport}` });
     const senderPage = await openPage({ user: await server.createUser(), path: "cards", viewport });
     await clickButton(senderPage, "Send a card");
-    await clickButton(senderPage, "Recipient");
+    await clickButton(senderPage, "Recipient: Choose…");
     await senderPage.getByLabel("Search people").fill("zoe");
     await clickButton(senderPage, recipient.displayName);
     await senderPage.getByRole("radio", { name: "Team player" }).click();
