@@ -7,6 +7,7 @@ import useTranslation from "../hooks/useTranslation";
 import { probeServer } from "../libs/connection";
 import AppText from "./AppText";
 import Button from "./Button";
+import FrozenWhileCovered from "./FrozenWhileCovered";
 import ListCell from "./ListCell";
 import QueryState from "./QueryState";
 import Spinner from "./Spinner";
@@ -64,30 +65,32 @@ export default function PagedList({
   }
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      data={visibleItems}
-      // Without rows the content fills the list, which centres the empty, loading or error state.
-      contentContainerStyle={
-        visibleItems?.length ? contentContainerStyle : { ...contentContainerStyle, flexGrow: 1 }
-      }
-      keyExtractor={getItemId}
-      renderItem={renderRow}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing && isOnline}
-      onRefresh={refreshItems}
-      onEndReachedThreshold={1}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      ListHeaderComponent={header ? <View className={columnClasses}>{header}</View> : null}
-      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
-      ListFooterComponent={
-        <View className="items-center pt-3" style={{ paddingBottom: bottomPadding }}>
-          {query.hasNextPage && <NextPageState query={query} />}
-        </View>
-      }
-      {...listProps}
-    />
+    <FrozenWhileCovered>
+      <FlashList
+        CellRendererComponent={ListCell}
+        data={visibleItems}
+        // Without rows the content fills the list, which centres the empty, loading or error state.
+        contentContainerStyle={
+          visibleItems?.length ? contentContainerStyle : { ...contentContainerStyle, flexGrow: 1 }
+        }
+        keyExtractor={getItemId}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing && isOnline}
+        onRefresh={refreshItems}
+        onEndReachedThreshold={1}
+        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        ListHeaderComponent={header ? <View className={columnClasses}>{header}</View> : null}
+        ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+        ListFooterComponent={
+          <View className="items-center pt-3" style={{ paddingBottom: bottomPadding }}>
+            {query.hasNextPage && <NextPageState query={query} />}
+          </View>
+        }
+        {...listProps}
+      />
+    </FrozenWhileCovered>
   );
 }

@@ -160,3 +160,13 @@ test("an open chat's date changes from Today to Yesterday overnight", async () =
   await page.clock.fastForward("24:00:00");
   await expectText(page, "Yesterday");
 });
+
+test("going back shows the chat list with the message that was sent meanwhile", async () => {
+  const { sender, chat } = await createConversation(server);
+  await insertHistory(server, { chat, sender, count: 1 });
+  const page = await openPage({ user: sender, path: "chats" });
+  await clickButton(page, /^Ben Roth/);
+  await sendText(page, "Gate 3 is open");
+  await clickButton(page, "Back");
+  await page.getByRole("button", { name: /^Ben Roth.*Gate 3 is open/ }).waitFor();
+});

@@ -8,6 +8,7 @@ import useTranslation from "../../hooks/useTranslation";
 import AppText from "../AppText";
 import Button from "../Button";
 import CountBadge from "../CountBadge";
+import FrozenWhileCovered from "../FrozenWhileCovered";
 import IconButton from "../IconButton";
 import ListCell from "../ListCell";
 
@@ -79,31 +80,35 @@ export default function MessageList({
 
   return (
     <View className="flex-1" onLayout={handleLayout}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        ref={listRef}
-        testID="messages"
-        data={rows}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        renderItem={renderRow}
-        initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          animateAutoScrollToBottom: false,
-          autoscrollToBottomThreshold: newerPaging.hasMore ? undefined : FOLLOW_THRESHOLD,
-        }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        onLoad={() => setIsLoaded(true)}
-        onScroll={handleScroll}
-        onViewableItemsChanged={trackViewedRows}
-        onStartReachedThreshold={0.5}
-        onStartReached={olderPaging.loadPage}
-        onEndReached={newerPaging.loadPage}
-        ListHeaderComponent={<PagingState paging={olderPaging} label={t("chats.olderMessages")} />}
-        ListFooterComponent={<PagingState paging={newerPaging} label={t("common.loadMore")} />}
-      />
+      <FrozenWhileCovered>
+        <FlashList
+          CellRendererComponent={ListCell}
+          ref={listRef}
+          testID="messages"
+          data={rows}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          renderItem={renderRow}
+          initialScrollIndex={initialIndex}
+          maintainVisibleContentPosition={{
+            startRenderingFromBottom: true,
+            animateAutoScrollToBottom: false,
+            autoscrollToBottomThreshold: newerPaging.hasMore ? undefined : FOLLOW_THRESHOLD,
+          }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          onLoad={() => setIsLoaded(true)}
+          onScroll={handleScroll}
+          onViewableItemsChanged={trackViewedRows}
+          onStartReachedThreshold={0.5}
+          onStartReached={olderPaging.loadPage}
+          onEndReached={newerPaging.loadPage}
+          ListHeaderComponent={
+            <PagingState paging={olderPaging} label={t("chats.olderMessages")} />
+          }
+          ListFooterComponent={<PagingState paging={newerPaging} label={t("common.loadMore")} />}
+        />
+      </FrozenWhileCovered>
       {(isAwayFromEnd || newerPaging.hasMore) && (
         <View className="absolute bottom-3 end-3 rounded-full border border-border bg-surface">
           <IconButton

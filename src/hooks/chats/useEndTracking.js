@@ -20,8 +20,7 @@ export default function useEndTracking(listRef, { startsAtEnd }) {
 
   function handleLayout(event) {
     const { height } = event.nativeEvent.layout;
-    // A screen that another one covers measures zero in browsers.
-    const hasShrunk = height > 0 && height < previousHeight.current;
+    const hasShrunk = height < previousHeight.current;
     previousHeight.current = height;
     if (!hasShrunk || !isAtEnd.current) return;
     // FlashList's own scrollToEnd runs in a timer, which throws if the list has unmounted by then.

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
 
@@ -20,6 +20,9 @@ export default function Scene({ children }) {
   const isFocused = useIsFocused();
   const sceneRef = useRef(null);
   const lastFocusedElement = useRef(null);
+  // A deep link puts its parent screens below it. They render once Back reaches them.
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -35,7 +38,7 @@ export default function Scene({ children }) {
       className={joinClasses("scene flex-1 bg-background", !isFocused && "hidden-scene")}
       onFocus={(event) => (lastFocusedElement.current = event.target)}
     >
-      {children}
+      {hasBeenFocused && children}
     </View>
   );
 }
