@@ -50,6 +50,12 @@ export default [
         "error",
         { name: "zod", message: "Use zod/mini; the full build adds 100 kB to the web app." },
         { name: "lucide-react-native", message: "Import lucide-react-native/icons/<name>." },
+        {
+          name: "react",
+          importNames: ["startTransition", "useDeferredValue", "useTransition"],
+          message:
+            "FlashList mutates its state while rendering, so an interrupted render crashes it.",
+        },
       ],
       "no-restricted-syntax": [
         "error",

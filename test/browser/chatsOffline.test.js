@@ -93,7 +93,8 @@ test("a message for a chat that one was removed from fails alone and can be disc
   await waitForSentCount(page, 1);
   await clickButton(page, "1 item was not sent. Review it");
   await expectText(page, "You are not a member of this chat");
-  await clickButton(page, "Discard");
+  // A pending read marker can be listed below the message.
+  await page.getByRole("button", { name: "Discard" }).first().click();
   await clickButton(page.getByRole("dialog"), "Discard");
   await expectText(page, "Everything is sent");
 });

@@ -5,7 +5,6 @@ import { useCallback } from "react";
 import { View } from "react-native";
 import useChatList from "../../hooks/chats/useChatList";
 import useTranslation from "../../hooks/useTranslation";
-import Deferred from "../Deferred";
 import EmptyState from "../EmptyState";
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
 import PagedList from "../PagedList";
@@ -20,28 +19,25 @@ export default function ChatList({ selectedId, onSelect }) {
     [selectedId, onSelect],
   );
   return (
-    // Each message also changes its row here, which must not delay it in the open chat.
-    <Deferred>
-      <View className="flex-1">
-        <FloatingButton
-          icon={MessageCirclePlus}
-          label={t("chats.newChat")}
-          onPress={() => navigation.navigate("NewChat")}
-        />
-        <PagedList
-          query={query}
-          items={chats}
-          bottomPadding={FLOATING_BUTTON_CLEARANCE}
-          empty={
-            <EmptyState
-              icon={MessageCircle}
-              title={t("chats.emptyTitle")}
-              hint={t("chats.emptyHint")}
-            />
-          }
-          renderItem={renderChat}
-        />
-      </View>
-    </Deferred>
+    <View className="flex-1">
+      <FloatingButton
+        icon={MessageCirclePlus}
+        label={t("chats.newChat")}
+        onPress={() => navigation.navigate("NewChat")}
+      />
+      <PagedList
+        query={query}
+        items={chats}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        empty={
+          <EmptyState
+            icon={MessageCircle}
+            title={t("chats.emptyTitle")}
+            hint={t("chats.emptyHint")}
+          />
+        }
+        renderItem={renderChat}
+      />
+    </View>
   );
 }

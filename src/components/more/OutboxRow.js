@@ -1,7 +1,6 @@
 import Send from "lucide-react-native/icons/send";
 import { useUnsentWrites } from "../../hooks/outbox/useQueuedWrites";
 import useTranslation from "../../hooks/useTranslation";
-import Deferred from "../Deferred";
 import MenuRow from "../MenuRow";
 
 /** A component of its own, so that a write on any screen does not render the whole menu. */
@@ -9,14 +8,12 @@ export default function OutboxRow({ onPress }) {
   const { t } = useTranslation();
   const unsentCount = useUnsentWrites().length;
   return (
-    <Deferred>
-      <MenuRow
-        icon={Send}
-        label={t("outbox.title")}
-        hint={t("outbox.hint")}
-        count={unsentCount}
-        onPress={onPress}
-      />
-    </Deferred>
+    <MenuRow
+      icon={Send}
+      label={t("outbox.title")}
+      hint={t("outbox.hint")}
+      count={unsentCount}
+      onPress={onPress}
+    />
   );
 }
