@@ -13,6 +13,7 @@ export const MEDIA_ERRORS = defineErrors({
   file_empty: [400, "This file is empty"],
   file_too_large: [413, "This file is larger than 100 MB"],
   image_too_large: [413, "This picture has more than 120 megapixels"],
+  upload_limit_reached: [413, "You have reached the daily upload limit. Try again tomorrow."],
   file_type_not_supported: [415, "File type not supported"],
   range_not_satisfiable: [416, "This part of the file does not exist"],
 });

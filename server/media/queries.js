@@ -27,6 +27,15 @@ export function findUploadedFile(database, userId, mediaId) {
   );
 }
 
+export async function sumBytesOfLastDay(database, userId) {
+  const { totalBytes } = await database.queryRow(
+    `SELECT coalesce(sum(size_bytes), 0) AS total_bytes FROM media_files
+     WHERE uploaded_by = $1 AND created_at > now() - interval '24 hours'`,
+    [userId],
+  );
+  return totalBytes;
+}
+
 export function findVisibleFile(database, viewerId, mediaId) {
   return database.queryRow(
     `SELECT id, name, mime_type, storage_key, has_thumbnail

@@ -13,6 +13,7 @@ import { receiveUpload } from "./receiveUpload.js";
 import { sendMedia } from "./sendMedia.js";
 import { createMediaStorage, getStorageKey, ORIGINAL_FILE_NAME } from "./storage.js";
 import { readTextPrefix } from "./text.js";
+import { requireUploadCapacity } from "./uploadLimit.js";
 
 const MAX_TEXT_PREVIEW_BYTES = 100 * 1024;
 
@@ -31,11 +32,14 @@ export function registerMedia(app, { database, jobs, settings }) {
   app.post("/media", async (request, response) => {
     const query = parseInput(uploadQuerySchema, request.query);
     const userId = request.user.id;
+    await requireUploadCapacity(database, request.user);
     const mediaId = await storage.withUploadDirectory(async (directory) => {
       const upload = await receiveUpload(request, directory);
       const file = await processUpload(upload);
       const claim = { id: query.id ?? upload.id, type: "media", userId };
       return createOnce(database, claim, async (transaction, id) => {
+        // Uploads that ran in parallel with this one may have reached the limit by now.
+        await requireUploadCapacity(transaction, request.user);
         const storageKey = getStorageKey(id);
         await insertMediaFile(transaction, { ...file, id, storageKey, uploadedBy: userId });
         await storage.storeUpload(directory, storageKey);
