@@ -14,7 +14,7 @@ import {
   setSecurityHeaders,
   validateIdParameter,
 } from "./lib/middleware.js";
-import { createWriteLimiter } from "./lib/rateLimits.js";
+import { createRequestLimiter } from "./lib/rateLimits.js";
 import { registerMedia } from "./media/routes.js";
 import { registerNews } from "./news/routes.js";
 import { registerNotifications } from "./notifications/routes.js";
@@ -66,7 +66,7 @@ export function createApp(services) {
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   registerPublicAuth(app, services);
 
-  app.use(createAuthenticator(findSessionUser), createWriteLimiter());
+  app.use(createAuthenticator(findSessionUser), createRequestLimiter());
   for (const registerArea of AREAS) registerArea(app, services);
 
   app.use(() => {

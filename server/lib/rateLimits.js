@@ -1,7 +1,7 @@
 import { RateLimiterMemory, RateLimiterRedis } from "rate-limiter-flexible";
 import { ApiError, ERRORS } from "../../common/errors.js";
 
-export const MAX_WRITES_PER_MINUTE = 12_000;
+export const MAX_REQUESTS_PER_MINUTE = 12_000;
 
 function createLimitError({ msBeforeNext }) {
   return new ApiError(ERRORS.rate_limited, { retryAfterSeconds: Math.ceil(msBeforeNext / 1000) });
@@ -35,15 +35,19 @@ export function createRateLimit({ name, maxCount, windowSeconds, redis }) {
   };
 }
 
-/** Middleware that limits each user's writes. It counts per process, to spare them a round trip. */
-export function createWriteLimiter() {
-  const writeLimit = createRateLimit({
-    name: "writes",
-    maxCount: MAX_WRITES_PER_MINUTE,
+/**
+ * Middleware that limits each user's reads and, separately, writes. It counts per process, to spare
+ * each request a round trip.
+ */
+export function createRequestLimiter() {
+  const requestLimit = createRateLimit({
+    name: "requests",
+    maxCount: MAX_REQUESTS_PER_MINUTE,
     windowSeconds: 60,
   });
   return async (request, response, next) => {
-    if (request.method !== "GET") await writeLimit.countEvent(request.user.id);
+    const kind = request.method === "GET" ? "read" : "write";
+    await requestLimit.countEvent(`${kind}:${request.user.id}`);
     next();
   };
 }

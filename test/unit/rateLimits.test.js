@@ -1,20 +1,27 @@
 import assert from "node:assert/strict";
 import { mock, test } from "node:test";
-import { createWriteLimiter, MAX_WRITES_PER_MINUTE } from "../../server/lib/rateLimits.js";
+import { createRequestLimiter, MAX_REQUESTS_PER_MINUTE } from "../../server/lib/rateLimits.js";
 
-const limitWrites = createWriteLimiter();
+const limitRequests = createRequestLimiter();
 const sendRequest = (method, userId, next = () => {}) =>
-  limitWrites({ method, user: { id: userId } }, {}, next);
+  limitRequests({ method, user: { id: userId } }, {}, next);
 
-for (let count = 0; count < MAX_WRITES_PER_MINUTE; count += 1) await sendRequest("POST", "busy");
+for (let count = 0; count < MAX_REQUESTS_PER_MINUTE; count += 1) {
+  await sendRequest("POST", "writer");
+  await sendRequest("GET", "reader");
+}
 
 test("a write beyond the limit gets 429", async () => {
-  await assert.rejects(sendRequest("POST", "busy"), { status: 429 });
+  await assert.rejects(sendRequest("POST", "writer"), { status: 429 });
 });
 
-test("a user at the limit can still read", async () => {
+test("a read beyond the limit gets 429", async () => {
+  await assert.rejects(sendRequest("GET", "reader"), { status: 429 });
+});
+
+test("a user at the write limit can still read", async () => {
   const next = mock.fn();
-  await sendRequest("GET", "busy", next);
+  await sendRequest("GET", "writer", next);
   assert.equal(next.mock.callCount(), 1);
 });
 
