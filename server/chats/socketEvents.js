@@ -2,7 +2,7 @@ import { ApiError, ERRORS } from "../../common/errors.js";
 import { toApiError } from "../lib/errors.js";
 import { getChatRoom } from "./rooms.js";
 
-export const MAX_SENDS_IN_FLIGHT = 5000;
+const MAX_SENDS_IN_FLIGHT = 5000;
 export const MAX_TEXT_LENGTH_IN_FLIGHT = 2_000_000;
 const MIN_TYPING_INTERVAL_MS = 1000;
 

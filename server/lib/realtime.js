@@ -10,8 +10,8 @@ const ACCESS_EVENT = "access.changed";
 const GROUP_ROOM_PREFIX = "group:";
 
 export const getUserRoom = (userId) => `user:${userId}`;
-export const getGroupRoom = (groupId) => GROUP_ROOM_PREFIX + groupId;
-export const getSessionRoom = (sessionId) => `session:${sessionId}`;
+const getGroupRoom = (groupId) => GROUP_ROOM_PREFIX + groupId;
+const getSessionRoom = (sessionId) => `session:${sessionId}`;
 
 /** Makes `rooms` the only rooms of `socket` whose name starts with `prefix`. */
 export function replaceRooms(socket, prefix, rooms) {
