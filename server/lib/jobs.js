@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+import PQueue from "p-queue";
 import PgBoss from "pg-boss";
 import { acquireAdvisoryLock, LOCK_IDS } from "./advisoryLocks.js";
 import { maintainJobLeases } from "./jobLeases.js";
@@ -13,20 +15,32 @@ process.on("unhandledRejection", (error) => {
 });
 
 function createQueueConnection(database) {
+  const pendingQueries = new PQueue();
+
   async function executeSql(text, values) {
     try {
-      return await database.queryRaw(text, values);
+      return await pendingQueries.add(() => database.queryRaw(text, values));
     } catch (error) {
       queueQueryErrors.add(error);
       throw error;
     }
   }
-  return { executeSql };
+
+  async function waitUntilIdle() {
+    while (pendingQueries.pending > 0) {
+      await pendingQueries.onIdle();
+      // Lets pg-boss start the statement that follows from the last result.
+      await setImmediate();
+    }
+  }
+
+  return { executeSql, waitUntilIdle };
 }
 
 /** The durable job queue. A job can run again after a crash, so handlers must be idempotent. */
 export function createJobs(database, logger) {
-  const boss = new PgBoss({ db: createQueueConnection(database) });
+  const connection = createQueueConnection(database);
+  const boss = new PgBoss({ db: connection });
   const definitions = new Map();
   const workerIds = new Map();
   const runningJobIds = new Set();
@@ -85,8 +99,12 @@ export function createJobs(database, logger) {
   }
 
   async function stop() {
+    // pg-boss waits for running handlers, but not for the statements that fetch and complete a job.
+    for (const name of definitions.keys()) await boss.offWork(name);
+    await connection.waitUntilIdle();
     await boss.stop({ timeout: 10_000 });
     stopLeases();
+    await connection.waitUntilIdle();
   }
 
   return { register, enqueue, start, stop };
