@@ -5,6 +5,8 @@ import { acquireAdvisoryLock, LOCK_IDS } from "./advisoryLocks.js";
 import { maintainJobLeases } from "./jobLeases.js";
 
 const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 2, retryBackoff: true };
+// Nobody waits for scheduled housekeeping, and by default each queue costs a query every 2 seconds.
+const CRON_WORKER_OPTIONS = { pollingIntervalSeconds: 15 };
 
 const queueQueryErrors = new WeakSet();
 
@@ -92,8 +94,9 @@ export function createJobs(database, logger) {
         if (cron) await boss.schedule(name, cron);
       }
     });
-    for (const name of definitions.keys()) {
-      workerIds.set(name, await boss.work(name, ([job]) => runJob(name, job)));
+    for (const [name, { cron }] of definitions) {
+      const options = cron ? CRON_WORKER_OPTIONS : {};
+      workerIds.set(name, await boss.work(name, options, ([job]) => runJob(name, job)));
     }
     stopLeases = maintainJobLeases({ database, boss, runningJobIds, handleError: logQueueError });
   }

@@ -101,11 +101,11 @@ test("the server survives losing the connection that stores a job's result", asy
       RETURN NEW;
     END $$;
     CREATE TRIGGER cut_connection BEFORE UPDATE ON pgboss.job FOR EACH ROW
-      WHEN (NEW.name = 'auth.cleanup' AND NEW.state = 'completed') EXECUTE FUNCTION cut_connection()`);
+      WHEN (NEW.name = 'news.publish' AND NEW.state = 'completed') EXECUTE FUNCTION cut_connection()`);
 
   // The second job runs only if the process has survived the first cut.
   for (const cutCount of [1, 2]) {
-    await client.query("INSERT INTO pgboss.job (name) VALUES ('auth.cleanup')");
+    await client.query("INSERT INTO pgboss.job (name, data) VALUES ('news.publish', '{}')");
     await waitUntil(async () => {
       const text = "SELECT FROM cut_count WHERE is_called AND last_value >= $1";
       return (await client.query(text, [cutCount])).rowCount > 0;
