@@ -6,7 +6,6 @@ import { createProblem, createTooLargeError } from "./errors.js";
 import { findHeaderRow, hasContent } from "./headerRow.js";
 import { listMappingProblems, suggestMapping } from "./headers.js";
 import { readCsvRows } from "./readCsv.js";
-import { readWorkbookSheets } from "./readWorkbook.js";
 
 const ZIP_SIGNATURE = "504b0304";
 // An .xls or password-protected workbook, and a PDF.
@@ -18,7 +17,11 @@ async function readSheets(bytes, encoding) {
   if (UNSUPPORTED_SIGNATURES.includes(signature)) {
     throw new ApiError(IMPORT_ERRORS.import_unreadable);
   }
-  if (signature === ZIP_SIGNATURE) return readWorkbookSheets(bytes);
+  if (signature === ZIP_SIGNATURE) {
+    // Each file is read in a new process, and a CSV file should not wait for the workbook libraries.
+    const { readWorkbookSheets } = await import("./readWorkbook.js");
+    return readWorkbookSheets(bytes);
+  }
   return [{ name: null, rows: readCsvRows(bytes, encoding) }];
 }
 
