@@ -5,9 +5,8 @@ import { TEST_PASSWORD } from "../../support/testPassword.js";
 
 const { server, openPage } = await startBrowserSuite();
 
-for (const viewport of ["phone", "desktop"]) {
-  test(`Lockout (${viewport})`, async () => {
-    const user = await server.createUser();
-    await expectLockout(await openPage({ viewport }), user.username, TEST_PASSWORD);
-  });
-}
+// newCompany.test.js repeats this check at both widths.
+test("Lockout", async () => {
+  const user = await server.createUser();
+  await expectLockout(await openPage(), user.username, TEST_PASSWORD);
+});

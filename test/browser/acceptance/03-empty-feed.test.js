@@ -4,9 +4,8 @@ import { startBrowserSuite } from "../../support/browserSuite.js";
 
 const { server, openPage } = await startBrowserSuite();
 
-for (const viewport of ["phone", "desktop"]) {
-  test(`Empty feed (${viewport})`, async () => {
-    const page = await openPage({ user: await server.createUser(), viewport });
-    await expectText(page, "No news yet");
-  });
-}
+// newCompany.test.js repeats this check at both widths.
+test("Empty feed", async () => {
+  const page = await openPage({ user: await server.createUser() });
+  await expectText(page, "No news yet");
+});

@@ -6,15 +6,14 @@ import { publishPost, startPost } from "../../support/newsEditorPage.js";
 
 const { server, openPage } = await startBrowserSuite();
 
-for (const viewport of ["phone", "desktop"]) {
-  test(`Audience targeting (${viewport})`, async () => {
-    const { editor, reader: memberOfA } = await createNewsFixture(server);
-    const memberOfB = await server.createUser({ groupIds: [(await server.createGroup()).id] });
-    const editorPage = await openPage({ user: editor, viewport });
-    await startPost(editorPage, "For group A");
-    await publishPost(editorPage, "For group A");
+// newCompany.test.js repeats this check at both widths.
+test("Audience targeting", async () => {
+  const { editor, reader: memberOfA } = await createNewsFixture(server);
+  const memberOfB = await server.createUser({ groupIds: [(await server.createGroup()).id] });
+  const editorPage = await openPage({ user: editor });
+  await startPost(editorPage, "For group A");
+  await publishPost(editorPage, "For group A");
 
-    await expectText(await openPage({ user: memberOfA, viewport }), "For group A");
-    await expectText(await openPage({ user: memberOfB, viewport }), "No news yet");
-  });
-}
+  await expectText(await openPage({ user: memberOfA }), "For group A");
+  await expectText(await openPage({ user: memberOfB }), "No news yet");
+});

@@ -6,17 +6,16 @@ import { publishPost, startPost, tagPerson } from "../../support/newsEditorPage.
 
 const { server, openPage } = await startBrowserSuite();
 
-for (const viewport of ["phone", "desktop"]) {
-  test(`Mention notification (${viewport})`, async () => {
-    const { editor, reader } = await createNewsFixture(server);
-    const readerPage = await openPage({ user: reader, viewport });
-    const editorPage = await openPage({ user: editor, viewport });
-    await startPost(editorPage, "Well done");
-    await tagPerson(editorPage, "Rita R", "Rita Reader");
-    await publishPost(editorPage, "Well done");
+// newCompany.test.js repeats this check at both widths.
+test("Mention notification", async () => {
+  const { editor, reader } = await createNewsFixture(server);
+  const readerPage = await openPage({ user: reader });
+  const editorPage = await openPage({ user: editor });
+  await startPost(editorPage, "Well done");
+  await tagPerson(editorPage, "Rita R", "Rita Reader");
+  await publishPost(editorPage, "Well done");
 
-    await clickButton(readerPage, "Notifications, 1 new");
-    await findText(readerPage, "Eva Editor tagged you").click();
-    await readerPage.getByRole("heading", { name: "Well done" }).waitFor();
-  });
-}
+  await clickButton(readerPage, "Notifications, 1 new");
+  await findText(readerPage, "Eva Editor tagged you").click();
+  await readerPage.getByRole("heading", { name: "Well done" }).waitFor();
+});

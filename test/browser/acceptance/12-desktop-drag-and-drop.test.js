@@ -9,16 +9,15 @@ import { findBodyInput, publishPost, startPost } from "../../support/newsEditorP
 const { server, openPage } = await startBrowserSuite();
 const FILE_NAME = "Prüfplan Łódź.pdf";
 
-for (const viewport of ["phone", "desktop"]) {
-  test(`Desktop drag and drop (${viewport})`, async () => {
-    const { editor } = await createNewsFixture(server);
-    const page = await openPage({ user: editor, viewport });
-    await startPost(page, "New inspection plan");
-    await dropFiles(findBodyInput(page), [{ name: FILE_NAME, content: createPdf() }]);
-    await expectText(page, FILE_NAME);
+// newCompany.test.js repeats this check at both widths.
+test("Desktop drag and drop", async () => {
+  const { editor } = await createNewsFixture(server);
+  const page = await openPage({ user: editor, viewport: "desktop" });
+  await startPost(page, "New inspection plan");
+  await dropFiles(findBodyInput(page), [{ name: FILE_NAME, content: createPdf() }]);
+  await expectText(page, FILE_NAME);
 
-    await publishPost(page, "New inspection plan");
-    await page.getByRole("link", { name: "New inspection plan" }).click();
-    await page.getByRole("button", { name: `Open ${FILE_NAME}` }).waitFor();
-  });
-}
+  await publishPost(page, "New inspection plan");
+  await page.getByRole("link", { name: "New inspection plan" }).click();
+  await page.getByRole("button", { name: `Open ${FILE_NAME}` }).waitFor();
+});
