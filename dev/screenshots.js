@@ -1,5 +1,6 @@
 import sharp from "sharp";
-import { launchBrowser, VIEWPORTS } from "../test/support/browser.js";
+import { createAppBrowser, VIEWPORTS } from "../test/support/browser.js";
+import { launchChromium } from "../test/support/chromium.js";
 import { startTestServer } from "../test/support/testServer.js";
 import { loadSampleCompany } from "./samples/index.js";
 
@@ -8,7 +9,8 @@ const GAP = 24;
 
 const server = await startTestServer({ hasCompany: false });
 await loadSampleCompany(server.database, server.url);
-const browser = await launchBrowser(server);
+const chromium = await launchChromium();
+const browser = createAppBrowser(chromium, server);
 
 async function signInAs(username) {
   const user = await server.database.queryRow("SELECT id FROM users WHERE username = $1", [
@@ -55,5 +57,5 @@ await writeScreenRow("phone", "phone", [
 ]);
 await writeScreenRow("desktop", "desktop", [{ user: editor, path: "planner" }]);
 
-await browser.close();
+await chromium.close();
 await server.stop();

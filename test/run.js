@@ -56,12 +56,12 @@ function queueNodeTest(suiteName) {
   return queueTask(suiteName, ["--test", "--test-reporter=spec", ...listTestFiles(suiteName)]);
 }
 
-/** Divides the files of `suiteName` among CONCURRENCY processes. */
-function queueShards(suiteName, priority) {
+/** Divides the files of `suiteName` among CONCURRENCY processes of the script `runnerPath`. */
+function queueShards(suiteName, runnerPath, priority) {
   const filePaths = listTestFiles(suiteName);
   const tasks = Array.from({ length: CONCURRENCY }, (_, shardIndex) => {
     const shardPaths = filePaths.filter((_, index) => index % CONCURRENCY === shardIndex);
-    const nodeArguments = ["--test-reporter=spec", "test/support/runTestFiles.js", ...shardPaths];
+    const nodeArguments = ["--test-reporter=spec", runnerPath, ...shardPaths];
     return queueTask(`${suiteName} ${shardIndex + 1}/${CONCURRENCY}`, nodeArguments, priority);
   });
   return Promise.all(tasks);
@@ -71,7 +71,7 @@ async function queueBrowserSuite() {
   // A starting server lists dist/, so the build must not delete it while other suites run.
   rmSync("dist", { recursive: true, force: true });
   const { hasPassed } = await queueTask("web build", ["scripts/buildWeb.js"]);
-  if (hasPassed) await queueShards("browser", 1);
+  if (hasPassed) await queueShards("browser", "test/support/runBrowserTestFiles.js", 1);
 }
 
 function queueNativeSuite() {
@@ -84,7 +84,7 @@ function queueNativeSuite() {
 const SUITES = {
   browser: queueBrowserSuite,
   native: queueNativeSuite,
-  server: () => queueShards("server"),
+  server: () => queueShards("server", "test/support/runTestFiles.js"),
   unit: () => queueNodeTest("unit"),
   soak: () => queueNodeTest("soak"),
 };

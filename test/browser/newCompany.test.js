@@ -3,8 +3,9 @@ import { test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import { createPdf } from "../server/media/fixtures.js";
-import { clickButton, expectText, findText, launchBrowser, signIn } from "../support/browser.js";
+import { clickButton, createAppBrowser, expectText, findText, signIn } from "../support/browser.js";
 import { dropFiles } from "../support/browserFiles.js";
+import { acquireChromium, releaseChromium } from "../support/chromium.js";
 import { findTitleInput, publishPost, startPost, tagPerson } from "../support/newsEditorPage.js";
 import { expectLockout } from "../support/signInPage.js";
 import { startTestServer } from "../support/testServer.js";
@@ -63,9 +64,9 @@ async function createChannel(page, { groupName, editorName }) {
 for (const viewport of ["phone", "desktop"]) {
   test(`a new company reaches one group with its first post, using only the screens (${viewport})`, async (context) => {
     const server = await startTestServer({ hasCompany: false });
-    const browser = await launchBrowser(server);
+    const browser = createAppBrowser(await acquireChromium(), server);
     context.after(async () => {
-      await browser.close();
+      await releaseChromium();
       await server.stop();
     });
 

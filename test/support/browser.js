@@ -1,7 +1,4 @@
 import assert from "node:assert/strict";
-import { existsSync } from "node:fs";
-import path from "node:path";
-import { chromium } from "playwright-core";
 import { TEST_PASSWORD } from "./testPassword.js";
 
 export const VIEWPORTS = {
@@ -10,29 +7,8 @@ export const VIEWPORTS = {
   desktop: { width: 1440, height: 900 },
 };
 
-// The headless shell has no browser window to draw, so it opens a page in half the time.
-const EXECUTABLE_NAMES = [
-  "chromium-headless-shell",
-  "chromium",
-  "chromium-browser",
-  "google-chrome",
-];
-
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
-  if (!executablePath) throw new Error("No Chromium on PATH; install it or set CHROMIUM_PATH");
-  return executablePath;
-}
-
-/** Launches Chromium for the built web app on `server`. */
-export async function launchBrowser(server, extraArguments = []) {
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ["--disable-gpu", "--disable-quic", ...extraArguments],
-  });
+/** Opens the built web app of `server` in the Playwright `browser`. */
+export function createAppBrowser(browser, server) {
   const pageErrors = [];
 
   /**
@@ -40,12 +16,7 @@ export async function launchBrowser(server, extraArguments = []) {
    * Other options are those of Playwright's `newContext`; an offline reload needs
    * `serviceWorkers: "allow"`.
    */
-  async function openPage({
-    user,
-    path: appPath = "",
-    viewport = "phone",
-    ...contextOptions
-  } = {}) {
+  async function openPage({ user, path = "", viewport = "phone", ...contextOptions } = {}) {
     const context = await browser.newContext({
       viewport: VIEWPORTS[viewport],
       locale: "en-GB",
@@ -60,7 +31,7 @@ export async function launchBrowser(server, extraArguments = []) {
       ]);
     }
     const page = await context.newPage();
-    await page.goto(`${server.url}/app/${appPath}`);
+    await page.goto(`${server.url}/app/${path}`);
     return page;
   }
 
@@ -70,7 +41,7 @@ export async function launchBrowser(server, extraArguments = []) {
     assert.deepEqual(pageErrors.splice(0), []);
   }
 
-  return { openPage, closePages, close: () => browser.close() };
+  return { openPage, closePages };
 }
 
 export async function signIn(page, username, password = TEST_PASSWORD) {
