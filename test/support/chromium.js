@@ -9,13 +9,11 @@ const EXECUTABLE_NAMES = [
   "chromium-browser",
   "google-chrome",
 ];
-// A test's page lives for seconds, too short to repay V8's middle compiler tiers and GC threads.
-const TEST_V8_FLAGS = [
-  "--no-sparkplug",
-  "--no-maglev",
-  "--single-threaded-gc",
-  "--min-semi-space-size=16",
-];
+// Playwright makes V8 capture a stack for each caught exception. With lazy source positions, the
+// first one parses the whole bundle again, which no user's browser does.
+const SOURCE_POSITIONS_FLAG = "--no-enable-lazy-source-positions";
+// A test's page lives for seconds, too short to repay V8's optimizing compilers.
+const TEST_V8_FLAGS = ["--no-maglev", "--no-turbofan"];
 
 let sharedLaunch;
 let referenceCount = 0;
@@ -29,10 +27,11 @@ function findChromium() {
   return executablePath;
 }
 
-export function launchChromium(extraArguments = []) {
+export function launchChromium(extraV8Flags = []) {
+  const v8Flags = [SOURCE_POSITIONS_FLAG, ...extraV8Flags];
   return chromium.launch({
     executablePath: findChromium(),
-    args: ["--disable-gpu", "--disable-quic", ...extraArguments],
+    args: ["--disable-gpu", "--disable-quic", `--js-flags=${v8Flags.join(" ")}`],
   });
 }
 
@@ -41,8 +40,7 @@ export function launchChromium(extraArguments = []) {
  * must be async: after awaiting a promise from outside its suite, a file's tests would leave the suite.
  */
 export async function acquireChromium() {
-  if (referenceCount === 0)
-    sharedLaunch = launchChromium([`--js-flags=${TEST_V8_FLAGS.join(" ")}`]);
+  if (referenceCount === 0) sharedLaunch = launchChromium(TEST_V8_FLAGS);
   referenceCount += 1;
   return sharedLaunch;
 }
