@@ -8,15 +8,14 @@ import { getTabName, TAB_ROUTES } from "../stack/routes";
 import TabStack from "../stack/TabStack";
 import useBackgroundWork from "../useBackgroundWork";
 import TabBar from "./TabBar";
+import TabLayout from "./TabLayout";
 
 const Tabs = createBottomTabNavigator();
 // "history" drops an earlier visit to a tab, which would overwrite an entry of the browser's history.
 const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "history";
-// Moving the bar behind the screens in the DOM would reset their scroll offsets when a device turns.
-// In browsers it therefore stays first, and TabBar's CSS order puts it at the bottom.
-const BAR_POSITION = Platform.OS === "web" ? "top" : "bottom";
 const SIDE_EDGES = ["left", "right"];
 
+const renderLayout = (props) => <TabLayout {...props} />;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function MainTabs() {
@@ -27,9 +26,10 @@ export default function MainTabs() {
   return (
     <SafeAreaView edges={SIDE_EDGES} className="flex-1 bg-surface">
       <Tabs.Navigator
+        layout={renderLayout}
         tabBar={renderTabBar}
         backBehavior={BACK_BEHAVIOR}
-        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : BAR_POSITION }}
+        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
       >
         {TAB_ROUTES.map(({ name }) => (
           <Tabs.Screen key={name} name={getTabName(name)}>

@@ -66,7 +66,7 @@ export default function TabBar({ state, navigation, insets }) {
   return (
     <View
       role="navigation"
-      className="border-t border-border bg-surface web:order-last"
+      className="border-t border-border bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="flex-row">

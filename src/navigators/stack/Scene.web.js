@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { joinClasses } from "../../helpers/classNames";
+import useHasBeenTrue from "../../hooks/useHasBeenTrue";
 
 // Under any other presentation a covered screen gets `display: none`. Its virtualised lists then
 // measure every row as 0 high and lose their scroll offset.
@@ -21,8 +22,7 @@ export default function Scene({ children }) {
   const sceneRef = useRef(null);
   const lastFocusedElement = useRef(null);
   // A deep link puts its parent screens below it. They render once Back reaches them.
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  const hasBeenFocused = useHasBeenTrue(isFocused);
 
   useEffect(() => {
     if (!isFocused) return;
