@@ -7,6 +7,7 @@ import useChatList from "../../hooks/chats/useChatList";
 import useTranslation from "../../hooks/useTranslation";
 import EmptyState from "../EmptyState";
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../FloatingButton";
+import FrozenWhileCovered from "../FrozenWhileCovered";
 import PagedList from "../PagedList";
 import ChatRow from "./ChatRow";
 
@@ -19,25 +20,27 @@ export default function ChatList({ selectedId, onSelect }) {
     [selectedId, onSelect],
   );
   return (
-    <View className="flex-1">
-      <FloatingButton
-        icon={MessageCirclePlus}
-        label={t("chats.newChat")}
-        onPress={() => navigation.navigate("NewChat")}
-      />
-      <PagedList
-        query={query}
-        items={chats}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
-        empty={
-          <EmptyState
-            icon={MessageCircle}
-            title={t("chats.emptyTitle")}
-            hint={t("chats.emptyHint")}
-          />
-        }
-        renderItem={renderChat}
-      />
-    </View>
+    <FrozenWhileCovered>
+      <View className="flex-1">
+        <FloatingButton
+          icon={MessageCirclePlus}
+          label={t("chats.newChat")}
+          onPress={() => navigation.navigate("NewChat")}
+        />
+        <PagedList
+          query={query}
+          items={chats}
+          bottomPadding={FLOATING_BUTTON_CLEARANCE}
+          empty={
+            <EmptyState
+              icon={MessageCircle}
+              title={t("chats.emptyTitle")}
+              hint={t("chats.emptyHint")}
+            />
+          }
+          renderItem={renderChat}
+        />
+      </View>
+    </FrozenWhileCovered>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import ChevronsDown from "lucide-react-native/icons/chevrons-down";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { memo, useCallback, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 import useEndTracking, { FOLLOW_THRESHOLD } from "../../hooks/chats/useEndTracking";
 import useIsOnline from "../../hooks/useIsOnline";
@@ -13,11 +13,13 @@ import IconButton from "../IconButton";
 import ListCell from "../ListCell";
 
 const TARGET_VIEW_POSITION = 0.3;
+// FlashList's default on phones. In browsers it is 500, and each message measures every mounted row.
+const DRAW_DISTANCE = 250;
 
 const getRowKey = (row) => row.message.id;
 const getRowType = (row) => (row.message.attachmentIds.length > 0 ? "media" : "text");
 
-function PagingState({ paging, label }) {
+const PagingState = memo(function PagingState({ paging, label }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!paging.hasMore) return <View className="h-2" />;
@@ -38,7 +40,7 @@ function PagingState({ paging, label }) {
       )}
     </View>
   );
-}
+});
 
 /** Pages in both directions, follows new messages while at the end, and scrolls to each `target`. */
 export default function MessageList({
@@ -89,6 +91,7 @@ export default function MessageList({
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}
+          drawDistance={DRAW_DISTANCE}
           initialScrollIndex={initialIndex}
           maintainVisibleContentPosition={{
             startRenderingFromBottom: true,

@@ -1,5 +1,5 @@
 import { useMutation, useQueries, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { fetchMessages } from "../../api/chats";
 import { findTargetIndex } from "../../helpers/chats/messageRows";
 import { appendPage, hasOlderMessages, prependPage } from "../../helpers/chats/timeline";
@@ -37,7 +37,10 @@ function usePaging({ chatId, queryKey, timeline }, direction) {
     },
   });
   const hasMore = direction.hasMore(timeline);
-  return { hasMore, isLoading: isPending, loadPage: () => hasMore && !isPending && mutate() };
+  return useMemo(
+    () => ({ hasMore, isLoading: isPending, loadPage: () => hasMore && !isPending && mutate() }),
+    [hasMore, isPending, mutate],
+  );
 }
 
 function isBeforeTimeline(timeline, target) {
