@@ -62,7 +62,7 @@ export default {
   name: isDevelopment ? "Everyhand Dev" : "Everyhand",
   slug: "everyhand",
   scheme: "everyhand",
-  version: "1.1.0",
+  version: "1.2.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   locales: LOCALES,
