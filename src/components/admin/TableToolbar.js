@@ -1,17 +1,13 @@
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
-import useLayout from "../../hooks/useLayout";
-import Button from "../Button";
-import IconButton from "../IconButton";
 import SearchField from "../SearchField";
+import ToolbarButton from "../ToolbarButton";
 
 /**
  * A table's search field for `searchText`, a `useSearchText` result, and its main action. `children`
  * are further actions.
  */
 export default function TableToolbar({ searchLabel, searchText, addLabel, onAdd, children }) {
-  const { hasRail } = useLayout();
-  const addProps = { icon: Plus, label: addLabel, onPress: onAdd };
   return (
     <View className="flex-row items-center gap-2 bg-surface px-4 py-3">
       <SearchField
@@ -21,7 +17,7 @@ export default function TableToolbar({ searchLabel, searchText, addLabel, onAdd,
         onChange={searchText.setText}
       />
       {children}
-      {onAdd && (hasRail ? <Button {...addProps} /> : <IconButton isPrimary {...addProps} />)}
+      {onAdd && <ToolbarButton icon={Plus} label={addLabel} onPress={onAdd} />}
     </View>
   );
 }

@@ -1,28 +1,19 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Plus from "lucide-react-native/icons/plus";
 import FloatingButton from "../../components/FloatingButton";
-import Button from "../../components/Button";
-import IconButton from "../../components/IconButton";
 import NotificationBell from "../../components/notifications/NotificationBell";
 import CalendarToolbar from "../../components/planner/CalendarToolbar";
 import LoadNotice from "../../components/planner/LoadNotice";
 import MonthView from "../../components/planner/MonthView";
 import TimeGrid from "../../components/planner/TimeGrid";
 import Screen from "../../components/Screen";
+import ToolbarButton from "../../components/ToolbarButton";
 import { BUILT_IN_FILTERS } from "../../helpers/planner/items";
 import { getDefaultSlot, narrowToFreePart } from "../../helpers/planner/slots";
 import { useHasRole } from "../../hooks/people/useCurrentUser";
 import useCalendarItems from "../../hooks/planner/useCalendarItems";
 import useCalendarRoute from "../../hooks/planner/useCalendarRoute";
-import useLayout from "../../hooks/useLayout";
 import useTranslation from "../../hooks/useTranslation";
-
-function NewEventButton({ onPress }) {
-  const { t } = useTranslation();
-  const { hasRail } = useLayout();
-  const props = { icon: CalendarPlus, label: t("planner.newEvent"), onPress };
-  return hasRail ? <Button isCompact variant="text" {...props} /> : <IconButton {...props} />;
-}
 
 export default function PlannerScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,7 +37,13 @@ export default function PlannerScreen({ navigation }) {
   const headerEnd = (
     <>
       {isEditor && (
-        <NewEventButton onPress={() => navigation.navigate("NewEvent", getDefaultSlot(day))} />
+        <ToolbarButton
+          isCompact
+          variant="text"
+          icon={CalendarPlus}
+          label={t("planner.newEvent")}
+          onPress={() => navigation.navigate("NewEvent", getDefaultSlot(day))}
+        />
       )}
       <NotificationBell />
     </>
