@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { randomBytes, randomUUID } from "node:crypto";
 import { existsSync, readdirSync } from "node:fs";
 import { mkdir, rm, utimes } from "node:fs/promises";
-import http from "node:http";
 import path from "node:path";
 import { after, test } from "node:test";
 import { MAX_FILE_BYTES } from "../../../common/media.js";
@@ -14,6 +13,7 @@ import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { createConversation, getMessagePath, sendMessage } from "../chats/fixtures.js";
 import { createPdf, createExecutable, uploadImage, uploadPdf, uploadVideo } from "./fixtures.js";
+import { startPartialUpload } from "./partialUpload.js";
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -64,17 +64,8 @@ test("a refused type leaves nothing", async () => {
 
 test("an interrupted upload leaves nothing", async () => {
   const expectedEntries = listMediaDirectory();
-  const request = http.request(`${server.url}/media`, {
-    method: "POST",
-    headers: {
-      Authorization: `Bearer ${user.token}`,
-      "Content-Type": "multipart/form-data; boundary=part",
-    },
-  });
+  const request = startPartialUpload(server, user);
   request.on("error", () => {});
-  request.write(
-    '--part\r\nContent-Disposition: form-data; name="file"; filename="a.txt"\r\n\r\nHello',
-  );
   await waitUntil(() => listMediaDirectory().some((entry) => /^incoming.+original$/.test(entry)));
   request.destroy();
   await waitUntil(() => readdirSync(incomingDirectory).length === 0);

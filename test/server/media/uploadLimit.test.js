@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { readdirSync } from "node:fs";
-import http from "node:http";
 import { after, test } from "node:test";
 import { createFileForm } from "../../../dev/apiClient.js";
 import {
@@ -10,6 +9,7 @@ import {
 } from "../../../server/media/uploadLimit.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
+import { CLOSING_BOUNDARY, startPartialUpload } from "./partialUpload.js";
 
 const FILE_BYTES = 64 * 1024 ** 2;
 
@@ -30,23 +30,14 @@ function insertUploads(user, { totalBytes, ageHours = 0 }) {
 
 /** Sends an upload up to its closing boundary. Returns a function that sends the rest. */
 async function startUpload(user) {
-  const request = http.request(`${server.url}/media`, {
-    method: "POST",
-    headers: {
-      Authorization: `Bearer ${user.token}`,
-      "Content-Type": "multipart/form-data; boundary=part",
-    },
-  });
-  request.write(
-    '--part\r\nContent-Disposition: form-data; name="file"; filename="a.txt"\r\n\r\nHello',
-  );
+  const request = startPartialUpload(server, user);
   await waitUntil(() =>
     readdirSync(server.settings.mediaDirectory, { recursive: true }).some((entry) =>
       entry.startsWith("incoming/"),
     ),
   );
   return async function finishUpload() {
-    const [response] = await once(request.end("\r\n--part--\r\n"), "response");
+    const [response] = await once(request.end(CLOSING_BOUNDARY), "response");
     return response.resume();
   };
 }
